@@ -1,0 +1,11 @@
+"""The `frontrack` command. Each subcommand has its own module."""
+
+import click
+
+from frontrack.cli.database import migrate
+from frontrack.cli.openapi import print_openapi
+
+
+@click.group(commands=[migrate, print_openapi])
+def main() -> None:
+    """Run and administer a Frontrack server."""

@@ -1,0 +1,1 @@
+"""The background jobs, which the worker and the dev server both run."""
