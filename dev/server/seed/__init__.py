@@ -1,0 +1,47 @@
+"""Sample data, dated from today. Each step adds only what is missing and changes nothing."""
+
+import click
+
+from dev.server.seed.accounts import seed_accounts
+from dev.server.seed.member_history import seed_member_history
+from dev.server.seed.members import seed_members
+from dev.server.seed.schedule import seed_schedule
+from dev.server.seed.tours import seed_tours
+from frontrack.core.database import SessionFactory, open_connection
+
+# query_to_xml runs a query on each table; the result of a query without rows is empty.
+HAS_DATA_QUERY = """
+    SELECT EXISTS (
+        SELECT FROM pg_tables, format('SELECT 1 FROM %I.%I LIMIT 1', schemaname, tablename) AS query
+        WHERE schemaname = 'public' AND tablename <> 'alembic_version'
+        AND query_to_xml(query, false, true, '')::text <> ''
+    )
+"""
+
+
+async def claim_database(database_url: str, new_secret_key: str) -> str:
+    """Mark an empty database as the dev server's, and return the secret key in its marker.
+
+    Refuses a database that has rows and no marker, because the seed adds known passwords.
+    """
+    connection = await open_connection(database_url)
+    try:
+        if await connection.fetchval("SELECT to_regclass('dev.marker') IS NULL"):
+            if await connection.fetchval(HAS_DATA_QUERY):
+                raise click.ClickException(
+                    "DATABASE_URL names a database with data that the dev server did not create. "
+                    "Name an empty or missing database."
+                )
+            await connection.execute("CREATE SCHEMA dev; CREATE TABLE dev.marker (secret_key text)")
+            await connection.execute("INSERT INTO dev.marker VALUES ($1)", new_secret_key)
+        secret_key: str = await connection.fetchval("SELECT secret_key FROM dev.marker")
+        return secret_key
+    finally:
+        await connection.close()
+
+
+async def seed_database(session_factory: SessionFactory) -> None:
+    async with session_factory.begin() as session:
+        accounts = await seed_accounts(session)
+        for seed_step in (seed_members, seed_member_history, seed_tours, seed_schedule):
+            await seed_step(session, accounts)
