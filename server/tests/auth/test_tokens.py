@@ -16,7 +16,9 @@ async def create_claims(factory, user):
 
 
 async def test_token_signed_with_another_key_is_refused(anonymous, factory, staff):
-    token = jwt.encode(await create_claims(factory, staff), jwt.Key.load("another key" * 4, "HS256"), "HS256")
+    token = jwt.encode(
+        await create_claims(factory, staff), jwt.Key.load("another key" * 4, "HS256"), "HS256"
+    )
     assert await get_me_status(anonymous, token) == 401
 
 
