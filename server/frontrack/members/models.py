@@ -8,6 +8,7 @@ from sqlalchemy import (
     Computed,
     ForeignKey,
     Index,
+    Text,
     UniqueConstraint,
     func,
 )
@@ -40,6 +41,15 @@ class Member(Entity):
         UniqueConstraint("home_club_id", "member_number"),
         CheckConstraint("balance_due_cents >= 0", name="balance_not_negative"),
         Index(None, "phone_key"),
+        # Search reads the B-trees in name order for common terms, and the trigrams for rare ones.
+        Index(None, "home_club_id", "search_text", "id"),
+        Index(None, "search_text", "id", "home_club_id"),
+        Index(
+            "members_search_trigram_idx",
+            "search_text",
+            postgresql_using="gin",
+            postgresql_ops={"search_text": "gin_trgm_ops"},
+        ),
     )
 
     home_club_id: Mapped[UUID] = mapped_column(ForeignKey("clubs.id"))
@@ -53,6 +63,10 @@ class Member(Entity):
     plan_id: Mapped[UUID | None] = mapped_column(ForeignKey("plans.id"))
     join_date: Mapped[date | None]
     balance_due_cents: Mapped[int] = mapped_column(BigInteger, default=0)
+    search_text: Mapped[str] = mapped_column(
+        Text(collation="C"),
+        Computed("build_search_text(first_name, last_name, member_number, phone)", persisted=True),
+    )
 
     plan: Mapped[Plan | None] = relationship(lazy="raise")
 
