@@ -32,12 +32,25 @@ class MailContent:
     attachment: PdfAttachment | None = None
 
 
+class TemporaryMailError(Exception):
+    """A failure that a later attempt may not meet. The console shows the message."""
+
+
+class PermanentMailError(Exception):
+    """A failure that every attempt would meet. The console shows the message."""
+
+
 class MailSender(Protocol):
-    async def send(self, recipient: str, content: MailContent) -> None: ...
+    async def send(self, recipient: str, content: MailContent) -> None:
+        """Hand the message over, or raise TemporaryMailError or PermanentMailError."""
 
 
 class MailComposer(ABC):
-    """Composes the mail of one MailKind. Both methods run in the delivery transaction."""
+    """Composes the mail of one MailKind.
+
+    Both methods run in the delivery transaction before the message is sent, and their writes are
+    rolled back when sending fails. Row locks that they take are held while SMTP answers.
+    """
 
     @abstractmethod
     async def compose(
