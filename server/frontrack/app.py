@@ -21,6 +21,7 @@ from frontrack.doors.router import router as doors_router
 from frontrack.member_profile.router import router as member_profile_router
 from frontrack.members.router import router as members_router
 from frontrack.notes.router import router as notes_router
+from frontrack.realtime.listener import ChangeListener
 from frontrack.realtime.router import router as realtime_router
 from frontrack.schedule.router import router as schedule_router
 from frontrack.staff_administration.router import public_router as public_accounts_router
@@ -44,7 +45,8 @@ AUTHENTICATED_ROUTERS = (
 
 @asynccontextmanager
 async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
-    yield
+    async with app.state.change_listener.run():
+        yield
     await app.state.engine.dispose()
 
 
@@ -79,6 +81,7 @@ def create_app(settings: Settings) -> FastAPI:
     app.state.settings = settings
     app.state.engine = create_engine(settings.database_url)
     app.state.session_factory = create_session_factory(app.state.engine)
+    app.state.change_listener = ChangeListener(settings.database_url)
     api.state = console.state = app.state
     app.add_route("/admin", lambda _request: RedirectResponse("/admin/"))
     app.mount("/admin", console)
