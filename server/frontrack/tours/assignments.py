@@ -1,0 +1,62 @@
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import Select, and_, or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from frontrack.core.clock import get_now
+from frontrack.core.errors import InvalidInputError
+from frontrack.core.notifications import Topic, publish_club_change
+from frontrack.staff.models import ClubAssignment, StaffUser
+from frontrack.staff.permissions import Permission
+from frontrack.tours.history import apply_change
+from frontrack.tours.models import IS_OPEN, Tour, TourEventKind, TourStatus
+
+
+def select_assignees(club_id: UUID) -> Select[UUID, str]:
+    """Select the id and name of each user to whom a tour at `club_id` can be assigned."""
+    return (
+        select(StaffUser.id, StaffUser.name)
+        .join(ClubAssignment)
+        .where(
+            ClubAssignment.club_id == club_id,
+            StaffUser.approved,
+            StaffUser.active,
+            StaffUser.permissions.contains([Permission.TOURS_VIEW]),
+        )
+    )
+
+
+async def is_assignable(session: AsyncSession, club_id: UUID, staff_id: UUID) -> bool:
+    # The share lock orders this transaction against a concurrent deactivation or club removal.
+    query = select_assignees(club_id).where(StaffUser.id == staff_id).with_for_update(read=True)
+    return await session.scalar(query) is not None
+
+
+async def require_assignable(session: AsyncSession, club_id: UUID, staff_id: UUID | None) -> None:
+    if staff_id is not None and not await is_assignable(session, club_id, staff_id):
+        raise InvalidInputError(
+            {"assignedStaffId": "is not an approved, active user of this club with tours.view"}
+        )
+
+
+async def unassign_staff_member(
+    session: AsyncSession, staff_id: UUID, club_ids: Collection[UUID], actor: StaffUser
+) -> None:
+    """Unassign `staff_id` from their future tours and open follow-ups at `club_ids`."""
+    is_future_tour = and_(IS_OPEN, Tour.status == TourStatus.SCHEDULED, Tour.starts_at >= get_now())
+    result = await session.scalars(
+        select(Tour)
+        .where(
+            Tour.club_id.in_(club_ids),
+            Tour.assigned_staff_id == staff_id,
+            or_(is_future_tour, Tour.follow_up_date.is_not(None)),
+        )
+        .order_by(Tour.id)
+        .with_for_update()
+    )
+    tours = result.all()
+    for tour in tours:
+        apply_change(session, tour, actor, TourEventKind.ASSIGNED, {"assigned_staff_id": None})
+    for club_id in {tour.club_id for tour in tours}:
+        await publish_club_change(session, Topic.TOURS, club_id)
