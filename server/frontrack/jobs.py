@@ -8,8 +8,9 @@ from frontrack.core.settings import Settings
 from frontrack.mail.delivery import MailDelivery
 from frontrack.mail.messages import MailComposer, MailSender
 from frontrack.mail.models import MailKind
+from frontrack.staff_administration.mail import ACCOUNT_MAIL_COMPOSERS
 
-MAIL_COMPOSERS: dict[MailKind, MailComposer] = {}
+MAIL_COMPOSERS: dict[MailKind, MailComposer] = {**ACCOUNT_MAIL_COMPOSERS}
 
 
 @dataclass(frozen=True)

@@ -15,6 +15,8 @@ CASES = [*AUTH_CASES, *ACCOUNT_CASES, *TOUR_CASES, *MEMBER_CASES, *DOOR_CASES, *
 PUBLIC_ROUTES = {
     ("GET", "/health"),
     ("POST", "/auth/sign-in"),
+    ("POST", "/auth/request-access"),
+    ("POST", "/auth/forgot-password"),
 }
 
 

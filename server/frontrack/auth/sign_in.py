@@ -45,19 +45,27 @@ async def sign_in(
     return create_session(session, settings, user, audience)
 
 
+async def lock_email(session: AsyncSession, email: str) -> None:
+    """Lock `email` until the transaction ends, whether or not an account has it."""
+    await session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(email, 0))))
+
+
 async def check_credentials(
     session: AsyncSession, email: str, password: str, ip_address: str
 ) -> StaffUser | ApiError:
     """Return the user with this email and password, or the refusal. A mismatch is recorded."""
     # Attempts on one email run in sequence, so simultaneous guesses cannot exceed the limit.
-    await session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(email, 0))))
+    await lock_email(session, email)
     retry_at = await find_retry_time(session, email, ip_address)
     if retry_at is not None:
         return RateLimitedError(math.ceil((retry_at - get_now()).total_seconds()))
 
     # The row lock makes a simultaneous reset or deactivation also revoke the new session.
     user = await session.scalar(
-        select(StaffUser).where(StaffUser.email == email).with_for_update(key_share=True)
+        select(StaffUser)
+        .where(StaffUser.email == email)
+        .with_for_update(key_share=True)
+        .execution_options(populate_existing=True)
     )
     is_password_correct = await verify_password(password, user.password_hash if user else None)
     if user is None or not is_password_correct:

@@ -2,10 +2,11 @@
 
 import click
 
+from frontrack.cli.admins import create_admin
 from frontrack.cli.database import migrate
 from frontrack.cli.openapi import print_openapi
 
 
-@click.group(commands=[migrate, print_openapi])
+@click.group(commands=[create_admin, migrate, print_openapi])
 def main() -> None:
     """Run and administer a Frontrack server."""

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import CheckConstraint, ForeignKey, Text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, func, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -22,12 +22,21 @@ class ClubAssignment(Base):
 
 class StaffUser(Entity):
     __tablename__ = "staff_users"
-    __table_args__ = (CheckConstraint("email !~ '[A-Z]'", name="email_lower_case"),)
+    __table_args__ = (
+        CheckConstraint("email !~ '[A-Z]'", name="email_lower_case"),
+        Index(
+            "staff_users_unapproved_idx",
+            "created_at",
+            postgresql_where=text("NOT approved AND password_hash IS NOT NULL"),
+        ),
+    )
 
     auth_subject: Mapped[str] = mapped_column(unique=True, default=lambda: uuid4().hex)
     name: Mapped[str]
     email: Mapped[str] = mapped_column(unique=True)
     password_hash: Mapped[str | None]
+    # Incremented to revoke every set-password link of this account.
+    link_version: Mapped[int] = mapped_column(default=0, server_default="0")
     approved: Mapped[bool] = mapped_column(default=False)
     active: Mapped[bool] = mapped_column(default=True)
     is_admin: Mapped[bool] = mapped_column(default=False)
@@ -43,3 +52,6 @@ class StaffUser(Entity):
     @property
     def has_access(self) -> bool:
         return self.approved and self.active
+
+
+Index("staff_users_name_idx", func.lower(StaffUser.name), StaffUser.id)

@@ -77,6 +77,9 @@ time,
   font-size: 13px;
   line-height: 18px;
 }
+.secondary {
+  color: var(--text-secondary);
+}
 .icon {
   width: 20px;
   height: 20px;
@@ -85,6 +88,7 @@ time,
   vertical-align: middle;
 }
 .visually-hidden,
+.toolbar.compact label,
 .skip-link:not(:focus) {
   position: absolute;
   width: 1px;
@@ -205,6 +209,24 @@ time,
 }
 .toolbar .field {
   flex: 1 1 160px;
+}
+.toolbar.compact .field:has([type='search']) {
+  flex: 3 1 240px;
+}
+/* Two cards: the first is a side panel on a wide screen, and comes first on a narrow one. */
+.with-aside {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  align-items: start;
+  gap: 16px;
+}
+.with-aside > :first-child .button {
+  flex: 1;
+}
+@media (width >= 1100px) {
+  .with-aside {
+    grid-template-columns: 300px minmax(0, 1fr);
+  }
 }
 
 /* Sidebar */
@@ -461,6 +483,41 @@ tbody tr:has(.row-link):hover,
   font-size: 28px;
   line-height: 34px;
   font-variant-numeric: tabular-nums;
+}
+.facts {
+  display: grid;
+  gap: 12px;
+}
+.facts > div {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  gap: 16px;
+}
+.facts dt {
+  color: var(--text-secondary);
+}
+.audit td {
+  vertical-align: baseline;
+  overflow-wrap: anywhere;
+}
+.audit td[data-label] {
+  overflow-wrap: break-word;
+}
+.audit time {
+  white-space: nowrap;
+}
+.audit a {
+  color: var(--text);
+  font-weight: 600;
+  text-decoration: none;
+}
+.audit a:hover {
+  text-decoration: underline;
+}
+.audit ins {
+  color: var(--text);
+  text-decoration: none;
 }
 progress {
   width: 100%;

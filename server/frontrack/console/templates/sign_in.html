@@ -11,4 +11,5 @@
   {{ forms.input(form, "password", "Password", type="password", autocomplete="current-password") }}
   <button class="button primary">Sign in</button>
 {% endcall %}
+<a class="button quiet accent" href="/admin/forgot-password">Forgot password?</a>
 {% endblock %}
