@@ -6,6 +6,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.server.seed.accounts import SeedAccounts
+from dev.server.seed.agreements import create_agreement_pdf
 from dev.server.seed.identifiers import create_seed_id
 from dev.server.seed.names import FIRST_NAMES, LAST_NAMES
 from frontrack.clubs.local_time import get_today
@@ -13,6 +14,7 @@ from frontrack.clubs.models import Club
 from frontrack.members.models import Member, MemberStatus, Plan
 
 PLAN_NAMES = ("All Access", "Off-Peak", "Student", "Family")
+PLAN_WITHOUT_AGREEMENT = "Family"
 MEMBERS_PER_CLUB = 90
 
 # The first members of each club, as (first name, last name, status, balance in cents).
@@ -65,8 +67,18 @@ def create_member_rows(club_name: str, club: Club) -> list[dict[str, object]]:
     ]
 
 
+def create_plan_row(name: str) -> dict[str, object]:
+    has_agreement = name != PLAN_WITHOUT_AGREEMENT
+    return {
+        "id": create_seed_id("plan", name),
+        "name": name,
+        "agreement_filename": f"{name} agreement.pdf" if has_agreement else None,
+        "agreement_pdf": create_agreement_pdf(name) if has_agreement else None,
+    }
+
+
 async def seed_members(session: AsyncSession, accounts: SeedAccounts) -> None:
-    plan_rows = [{"id": create_seed_id("plan", name), "name": name} for name in PLAN_NAMES]
+    plan_rows = [create_plan_row(name) for name in PLAN_NAMES]
     await session.execute(insert(Plan).on_conflict_do_nothing(), plan_rows)
     for club_name in NAMED_MEMBERS:
         member_rows = create_member_rows(club_name, accounts.clubs[club_name])
