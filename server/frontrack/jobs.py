@@ -3,6 +3,7 @@
 from collections.abc import Awaitable, Callable
 from dataclasses import dataclass
 
+from frontrack.account_actions.agreement_mail import AgreementComposer
 from frontrack.core.database import SessionFactory
 from frontrack.core.settings import Settings
 from frontrack.mail.delivery import MailDelivery
@@ -10,7 +11,10 @@ from frontrack.mail.messages import MailComposer, MailSender
 from frontrack.mail.models import MailKind
 from frontrack.staff_administration.mail import ACCOUNT_MAIL_COMPOSERS
 
-MAIL_COMPOSERS: dict[MailKind, MailComposer] = {**ACCOUNT_MAIL_COMPOSERS}
+MAIL_COMPOSERS: dict[MailKind, MailComposer] = {
+    MailKind.AGREEMENT: AgreementComposer(),
+    **ACCOUNT_MAIL_COMPOSERS,
+}
 
 
 @dataclass(frozen=True)
