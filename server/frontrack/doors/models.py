@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, UniqueConstraint, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, UniqueConstraint, func, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -85,7 +85,7 @@ class Door(Entity):
     controller_token: Mapped[str]
     persistent_mode: Mapped[DoorMode] = mapped_column(default=DoorMode.LOCKED)
     # In the future while a mode change is in progress, which excludes other writers of the mode.
-    mode_lease_expires_at: Mapped[datetime] = mapped_column(default=get_now)
+    mode_lease_expires_at: Mapped[datetime] = mapped_column(default=func.now())
     offline_since: Mapped[datetime | None]
     allowed_roles: Mapped[list[str]] = mapped_column(ARRAY(Text))
 
