@@ -60,5 +60,5 @@ async def store_event_batch(
         return
     members = await load_members_by_number(session, controller.club_id, events)
     rows = [create_event_row(event, doors_by_token[event.door_token], members) for event in events]
-    await session.execute(insert(AccessEvent.__table__).on_conflict_do_nothing(), rows)
+    await session.execute(insert(AccessEvent).values(rows).on_conflict_do_nothing())
     await publish_club_change(session, Topic.ACCESS_EVENTS, controller.club_id)

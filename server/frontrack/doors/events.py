@@ -5,7 +5,7 @@ from datetime import date, timedelta
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import ColumnElement, and_, case, exists, literal, select, tuple_
+from sqlalchemy import ColumnElement, exists, literal, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from frontrack.auth.principal import Principal
@@ -56,12 +56,14 @@ async def build_scope_condition(
     """Select a club's or one door's events. One column alone leaves the planner one index."""
     if door_id is None:
         return AccessEvent.club_id == club.id
-    if not await session.scalar(select(exists().where(Door.id == door_id, Door.club_id == club.id))):
+    if not await session.scalar(
+        select(exists().where(Door.id == door_id, Door.club_id == club.id))
+    ):
         raise NotFoundError(f"Club {club.id} has no door with id {door_id}")
     return AccessEvent.door_id == door_id
 
 
-def build_visible_member_id(principal: Principal) -> ColumnElement[UUID | None]:
+def build_visible_member_id(principal: Principal) -> ColumnElement[UUID]:
     can_view_members = principal.has_permission(Permission.MEMBERS_VIEW)
     club_ids = principal.club_ids if can_view_members else []
     return (
@@ -92,7 +94,7 @@ async def list_events(
         start, end = get_day_range(club, event_filter.local_date)
         conditions += [AccessEvent.occurred_at >= start, AccessEvent.occurred_at < end]
     if cursor:
-        conditions.append(SORT_KEY < decode_cursor(cursor, CURSOR_ADAPTER))
+        conditions.append(decode_cursor(cursor, CURSOR_ADAPTER) > SORT_KEY)
 
     door_name = select(Door.name).where(Door.id == AccessEvent.door_id).scalar_subquery()
     rows = await session.execute(

@@ -81,7 +81,7 @@ def authorize_unlock(principal: Principal, door: Door, active_club_id: UUID) -> 
 
 async def enforce_rate_limit(session: AsyncSession, door: Door, staff_id: UUID) -> None:
     """The upsert locks its row, so exactly one of any simultaneous requests passes."""
-    is_accepted = await session.scalar(
+    accepted_at = await session.scalar(
         insert(UnlockRateLimit)
         .values(door_id=door.id, staff_id=staff_id, accepted_at=func.now())
         .on_conflict_do_update(
@@ -89,9 +89,9 @@ async def enforce_rate_limit(session: AsyncSession, door: Door, staff_id: UUID) 
             set_={"accepted_at": func.now()},
             where=UnlockRateLimit.accepted_at <= func.now() - RATE_LIMIT_INTERVAL,
         )
-        .returning(literal_column("true"))
+        .returning(UnlockRateLimit.accepted_at)
     )
-    if is_accepted:
+    if accepted_at is not None:
         return
     result = await session.execute(
         select(func.clock_timestamp() - UnlockRateLimit.accepted_at).where(
@@ -156,15 +156,13 @@ async def finish_unlock(
     outcome: UnlockOutcome,
 ) -> None:
     """Store the outcome and its event, unless another process has finished the command."""
-    finished_id = await session.scalar(
-        update(UnlockCommand)
-        .where(UnlockCommand.id == command.id, UnlockCommand.status == UnlockStatus.SENT)
-        .values(status=outcome.status, **asdict(outcome))
-        .returning(UnlockCommand.id)
-    )
-    if finished_id is None:
-        await session.refresh(command)
+    await session.refresh(command, with_for_update=True)
+    if command.status is not UnlockStatus.SENT:
         return
+    command.status = outcome.status
+    command.pulse_sent = outcome.pulse_sent
+    command.already_unlocked = outcome.already_unlocked
+    command.failure_reason = outcome.failure_reason
     result = AccessResult.FAILED if outcome.failure_reason else AccessResult.GRANTED
     event = create_unlock_event(user, result, outcome.detail)
     event.occurred_at = command.requested_at

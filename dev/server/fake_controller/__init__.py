@@ -1,0 +1,1 @@
+"""A stand-in for an Axis door controller. It speaks HTTP, so the real driver runs against it."""
