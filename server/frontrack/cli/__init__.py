@@ -3,10 +3,11 @@
 import click
 
 from frontrack.cli.admins import create_admin
+from frontrack.cli.controllers import poll_controllers
 from frontrack.cli.database import migrate
 from frontrack.cli.openapi import print_openapi
 
 
-@click.group(commands=[create_admin, migrate, print_openapi])
+@click.group(commands=[create_admin, migrate, poll_controllers, print_openapi])
 def main() -> None:
     """Run and administer a Frontrack server."""
