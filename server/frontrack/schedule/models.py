@@ -3,7 +3,7 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, query_expression
 
 from frontrack.core.database import Entity
 
@@ -32,6 +32,8 @@ class ScheduleItem(Entity):
     trainer_name: Mapped[str]
     room: Mapped[str]
     capacity: Mapped[int]
+    # Loaded by the WITH_BOOKED_COUNT option of queries.py.
+    booked_count: Mapped[int] = query_expression()
 
 
 class Attendee(Entity):

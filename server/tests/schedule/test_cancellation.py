@@ -40,3 +40,12 @@ async def test_only_the_future_attendance_of_that_member_is_removed(
     await cancel_reservations(session_factory, member)
     remaining_ids = {attendee.id for attendee in await factory.list_rows(Attendee)}
     assert remaining_ids == {past_attendee.id, other_attendee.id}
+
+
+async def test_cancellation_publishes_each_affected_list(
+    factory, session_factory, club, other_club, member, collect_changes
+):
+    await create_attendee(factory, await create_item(factory, club, get_now() + DAY), member)
+    await create_booking(factory, other_club, member, get_now() + DAY)
+    await cancel_reservations(session_factory, member)
+    assert await collect_changes() == {("schedule", club.id), ("bookings", other_club.id)}

@@ -4,6 +4,10 @@
 
 {% macro badge(label, tone) %}<span class="badge {{ tone }}">{{ label }}</span>{% endmacro %}
 
+{% macro member_status(status) %}
+{{- badge(status | label, {"active": "success", "frozen": "info", "past_due": "warning", "cancelled": "neutral"}[status]) -}}
+{% endmacro %}
+
 {% macro alert(text, tone) %}
 <p class="alert {{ tone }}" role="{{ 'alert' if tone == 'danger' else 'status' }}">
   {{ icon("check-circle" if tone == "success" else "alert-circle-outline") }}<span>{{ text }}</span>

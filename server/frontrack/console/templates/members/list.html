@@ -3,7 +3,6 @@
 {% import "forms.html" as forms with context %}
 {% block title %}Members{% endblock %}
 {% block content %}
-{% set status_tones = {"active": "success", "frozen": "info", "past_due": "warning", "cancelled": "neutral"} %}
 {% set is_filtered = form.values.q or form.values.club %}
 {% call ui.page_header("Members", "Staff see the members whose home club is assigned to them.") %}
   <a class="button" href="/admin/imports">{{ ui.icon("upload") }}Import members</a>
@@ -32,7 +31,7 @@
         <td data-label="Number" class="number">{{ member.member_number }}</td>
         <td data-label="Home club">{{ club.name }}</td>
         <td data-label="Plan">{{ plan_names.get(member.plan_id, "No plan") }}</td>
-        <td data-label="Status">{{ ui.badge(member.status | label, status_tones[member.status]) }}</td>
+        <td data-label="Status">{{ ui.member_status(member.status) }}</td>
         <td data-label="Balance due" class="number">{{ member.balance_due_cents | money(club.currency) }}</td>
         <td class="chevron">{{ ui.icon("chevron-right") }}</td>
       </tr>

@@ -1,0 +1,1 @@
+"""The rules that a class attendee and a booking share."""

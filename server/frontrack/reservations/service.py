@@ -1,0 +1,53 @@
+from datetime import date, datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import InstrumentedAttribute
+
+from frontrack.clubs.local_time import convert_to_instant
+from frontrack.clubs.models import Club
+from frontrack.core.errors import ConflictError
+from frontrack.core.notifications import Topic, publish_club_change
+from frontrack.members.models import Member, MemberStatus
+from frontrack.members.service import create_member_not_found_error
+
+
+class MemberCancelledError(ConflictError):
+    def __init__(self, member: Member) -> None:
+        super().__init__(f"Member {member.id} has status cancelled")
+        self.member = member
+
+
+def match_local_dates(
+    starts_at: InstrumentedAttribute[datetime], club: Club, first_date: date, day_count: int = 1
+) -> ColumnElement[bool]:
+    """Match rows that start on one of `day_count` dates of the club's calendar."""
+    end = convert_to_instant(club, first_date + timedelta(days=day_count))
+    return (starts_at >= convert_to_instant(club, first_date)) & (starts_at < end)
+
+
+async def lock_calendar(session: AsyncSession, club_id: UUID) -> None:
+    """Serialize the club's overlap checks and the writes after them, until the commit."""
+    lock_key = func.hashtextextended(f"calendar:{club_id}", 0)
+    await session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+
+
+async def lock_bookable_member(session: AsyncSession, member_id: UUID) -> Member:
+    """Return a member of any club, with a share lock that makes a cancellation wait."""
+    member = await session.get(
+        Member, member_id, with_for_update={"read": True}, populate_existing=True
+    )
+    if member is None:
+        raise create_member_not_found_error(member_id)
+    if member.status is MemberStatus.CANCELLED:
+        raise MemberCancelledError(member)
+    return member
+
+
+async def publish_reservation_change(
+    session: AsyncSession, topic: Topic, club_id: UUID, member: Member
+) -> None:
+    """Refresh the club's list and the member's profile."""
+    await publish_club_change(session, topic, club_id)
+    await publish_club_change(session, Topic.MEMBERS, member.home_club_id)
