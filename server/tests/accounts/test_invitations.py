@@ -1,6 +1,6 @@
 from uuid import uuid4
 
-from frontrack.console.pages.staff.access_form import PERMISSION_LABELS
+from frontrack.console.pages.staff.access_form import PERMISSION_GROUPS
 from frontrack.mail.rendering import render_html
 from frontrack.staff.models import StaffUser
 from frontrack.staff.permissions import Permission
@@ -112,4 +112,4 @@ async def test_html_in_a_name_stays_text_in_pages(console, factory, club):
 
 
 def test_form_offers_every_permission():
-    assert set(PERMISSION_LABELS) == set(Permission)
+    assert set().union(*PERMISSION_GROUPS.values()) == set(Permission)

@@ -501,11 +501,11 @@ tbody tr:has(.row-link):hover,
   vertical-align: baseline;
   overflow-wrap: anywhere;
 }
-.audit td[data-label] {
-  overflow-wrap: break-word;
+.audit table {
+  table-layout: fixed;
 }
-.audit time {
-  white-space: nowrap;
+.audit th:not(:nth-child(2)) {
+  width: 18%;
 }
 .audit a {
   color: var(--text);
@@ -593,8 +593,14 @@ textarea {
   color: inherit;
   font: inherit;
 }
+select {
+  padding-right: 40px;
+  background: var(--surface) url('chevron-down.svg') no-repeat right 12px center / 20px;
+  text-overflow: ellipsis;
+  appearance: none;
+}
 .card :is(input, select, textarea) {
-  background: var(--background);
+  background-color: var(--background);
 }
 :is(input, select, textarea)[aria-invalid='true'] {
   border-color: var(--danger);
@@ -621,6 +627,16 @@ textarea {
   display: grid;
   grid-template-columns: repeat(auto-fill, minmax(min(210px, 100%), 1fr));
   column-gap: 16px;
+}
+.choice-groups {
+  columns: 2 220px;
+}
+.choice-groups > * {
+  padding-bottom: 12px;
+  break-inside: avoid;
+}
+.choice-groups .choices {
+  grid-template-columns: minmax(0, 1fr);
 }
 .choice {
   display: flex;

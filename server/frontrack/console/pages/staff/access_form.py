@@ -11,21 +11,29 @@ from frontrack.staff.permissions import ROLE_PRESETS, Permission, Role
 EMAIL_TAKEN_MESSAGE = "Another account already has this email."
 
 ROLE_OPTIONS = [(role, role.capitalize()) for role in Role]
-PERMISSION_LABELS = {
-    Permission.SCHEDULE_VIEW: "See the schedule",
-    Permission.BOOKINGS_VIEW: "See bookings",
-    Permission.ATTENDANCE_WRITE: "Check people in",
-    Permission.TOURS_VIEW: "See tours",
-    Permission.TOURS_MANAGE: "Book and run tours",
-    Permission.MEMBERS_VIEW: "Look up members",
-    Permission.NOTES_WRITE: "Write member notes",
-    Permission.ACCOUNT_RESEND_AGREEMENT: "Resend agreements",
-    Permission.ACCOUNT_FREEZE: "Freeze and unfreeze",
-    Permission.ACCOUNT_CANCEL: "Cancel memberships",
-    Permission.ACCOUNT_WAIVE: "Waive fees",
-    Permission.ACCESS_VIEW: "See door activity",
-    Permission.DOORS_UNLOCK: "Use Quick Unlock",
-    Permission.DOORS_MODE: "Change door modes",
+PERMISSION_GROUPS = {
+    "Schedule and bookings": {
+        Permission.SCHEDULE_VIEW: "See the schedule",
+        Permission.BOOKINGS_VIEW: "See bookings",
+        Permission.ATTENDANCE_WRITE: "Check people in",
+    },
+    "Tours": {
+        Permission.TOURS_VIEW: "See tours",
+        Permission.TOURS_MANAGE: "Book and run tours",
+    },
+    "Doors": {
+        Permission.ACCESS_VIEW: "See door activity",
+        Permission.DOORS_UNLOCK: "Use Quick Unlock",
+        Permission.DOORS_MODE: "Change door modes",
+    },
+    "Members": {
+        Permission.MEMBERS_VIEW: "Look up members",
+        Permission.NOTES_WRITE: "Write member notes",
+        Permission.ACCOUNT_RESEND_AGREEMENT: "Resend agreements",
+        Permission.ACCOUNT_FREEZE: "Freeze and unfreeze",
+        Permission.ACCOUNT_CANCEL: "Cancel memberships",
+        Permission.ACCOUNT_WAIVE: "Waive fees",
+    },
 }
 
 
@@ -43,7 +51,7 @@ async def render_access_form(
         form=form,
         role_options=ROLE_OPTIONS,
         role_presets=ROLE_PRESETS,
-        permission_options=PERMISSION_LABELS.items(),
+        permission_groups=PERMISSION_GROUPS,
         club_options=[(club.id, club.name) for club in await list_clubs(session)],
         **context,
     )

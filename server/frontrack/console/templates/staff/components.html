@@ -8,7 +8,6 @@
 {% endmacro %}
 
 {% macro access_fields() %}
-{{ forms.select(form, "role", "Role", role_options, hint="Choosing a role ticks its usual permissions, which you can then change.", **{"data-presets": role_presets | tojson | forceescape}) }}
 {% if club_options %}
 {{ forms.choices(form, "club_ids", "Clubs", club_options) }}
 {% else %}
@@ -17,7 +16,13 @@
   {{ forms.messages(form, "club_ids", none) }}
 </div>
 {% endif %}
-{{ forms.choices(form, "permissions", "Permissions", permission_options) }}
+{{ forms.select(form, "role", "Role", role_options, hint="Choosing a role ticks its usual permissions, which you can then change.", **{"data-presets": role_presets | tojson | forceescape}) }}
+<h2>Permissions</h2>
+<div class="choice-groups">
+  {% for group_name, labels in permission_groups.items() %}
+  {{ forms.choices(form, "permissions", group_name, labels.items()) }}
+  {% endfor %}
+</div>
 <script type="module" src="/admin/static/role-presets.js"></script>
 {% endmacro %}
 
