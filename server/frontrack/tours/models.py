@@ -56,7 +56,7 @@ class Tour(Entity):
             "(outcome IS NOT DISTINCT FROM 'undecided') = (follow_up_date IS NOT NULL)",
             name="follow_up_needs_undecided",
         ),
-        Index(None, "club_id", "starts_at", "id"),
+        Index(None, "club_id", "starts_at", "id", postgresql_include=["search_text"]),
         Index("tours_open_idx", "club_id", "starts_at", "id", postgresql_where=IS_OPEN),
         Index(
             "tours_follow_up_idx",
@@ -66,12 +66,6 @@ class Tour(Entity):
             postgresql_where=text("follow_up_date IS NOT NULL"),
         ),
         Index(None, "phone_key"),
-        Index(
-            None,
-            "search_text",
-            postgresql_using="gin",
-            postgresql_ops={"search_text": "gin_trgm_ops"},
-        ),
     )
 
     club_id: Mapped[UUID] = mapped_column(ForeignKey("clubs.id"))

@@ -106,10 +106,14 @@ async def list_day(
 async def fetch_latest_first(
     session: AsyncSession, principal: Principal, condition: ColumnElement[bool], cursor: str | None
 ) -> Page[TourResponse]:
-    query = TOURS_QUERY.where(condition).order_by(Tour.starts_at.desc(), Tour.id.desc())
+    order = (Tour.starts_at.desc(), Tour.id.desc())
+    # Selecting only ids lets `condition` be checked in an index, without reading the rejected rows.
+    page_ids = select(Tour.id).where(condition).order_by(*order).limit(PAGE_SIZE + 1)
     if cursor:
-        query = query.where(tuple_(Tour.starts_at, Tour.id) < decode_cursor(cursor, START_KEY))
-    tours = await fetch_tours(session, principal, query.limit(PAGE_SIZE + 1))
+        key = decode_cursor(cursor, START_KEY)
+        page_ids = page_ids.where(tuple_(Tour.starts_at, Tour.id) < key)
+    query = TOURS_QUERY.where(Tour.id.in_(page_ids)).order_by(*order)
+    tours = await fetch_tours(session, principal, query)
     items, next_cursor = split_page(tours, lambda tour: (tour.starts_at, tour.id))
     return Page(items=items, next_cursor=next_cursor)
 
@@ -165,7 +169,9 @@ async def search(
     terms = split_search_terms(text)
     if not terms:
         return Page(items=[], next_cursor=None)
-    matches = [Tour.search_text.contains(func.normalize_search_text(term)) for term in terms]
+    # As a subquery, a pattern is normalized once and not once for each row.
+    patterns = [select(func.normalize_search_text(f"%{term}%")).scalar_subquery() for term in terms]
+    matches = [Tour.search_text.like(pattern) for pattern in patterns]
     condition = and_(Tour.club_id == club.id, *matches)
     return await fetch_latest_first(session, principal, condition, cursor)
 

@@ -69,6 +69,7 @@ def upgrade() -> None:
         "tours",
         ["club_id", "starts_at", "id"],
         unique=False,
+        postgresql_include=["search_text"],
     )
     op.create_index(
         "tours_follow_up_idx",
@@ -85,14 +86,6 @@ def upgrade() -> None:
         postgresql_where=sa.text("status IN ('scheduled', 'arrived')"),
     )
     op.create_index(op.f("tours_phone_key_idx"), "tours", ["phone_key"], unique=False)
-    op.create_index(
-        op.f("tours_search_text_idx"),
-        "tours",
-        ["search_text"],
-        unique=False,
-        postgresql_using="gin",
-        postgresql_ops={"search_text": "gin_trgm_ops"},
-    )
     op.create_table(
         "tour_events",
         sa.Column("id", sa.Uuid(), nullable=False),
