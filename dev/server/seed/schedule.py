@@ -24,6 +24,8 @@ from frontrack.schedule.models import Attendee, ScheduleItem, ScheduleKind
 DAY_OFFSETS = range(-7, 15)
 ATTENDANCE_RATE = 0.85
 CANCELLATION_RATE = 0.12
+# The named member of each club who is past due.
+FEATURED_MEMBER_INDEXES = {"Riverside": 0, "Northgate": 2}
 
 
 @dataclass
@@ -37,6 +39,7 @@ class SeedRows:
 class ClubMembers:
     named: list[Member]
     others: list[Member]
+    featured: Member
     visitor: Member
 
 
@@ -67,13 +70,13 @@ class DayGenerator:
         return list(islice(self.next_members, max(booked_count, 1)))
 
     def choose_check_in_time(self, member: Member, period: Period) -> datetime | None:
-        """Frozen and cancelled members never arrive, and the first member has not yet today."""
+        """Frozen and cancelled members never arrive, and the featured one has not yet today."""
         checked_in_at = period.starts_at - timedelta(minutes=self.random.randint(2, 20))
         has_arrived = (
             checked_in_at < get_now()
             and self.random.random() < ATTENDANCE_RATE
             and member.status in (MemberStatus.ACTIVE, MemberStatus.PAST_DUE)
-            and not (self.day_offset == 0 and member is self.members.named[0])
+            and not (self.day_offset == 0 and member is self.members.featured)
         )
         return checked_in_at if has_arrived else None
 
@@ -114,7 +117,7 @@ class DayGenerator:
             duration = timedelta(minutes=template.minutes)
             period = LocalPeriod(self.date, template.start_time, duration).resolve(self.club)
             is_featured = template.is_featured and self.day_offset % 7 == 0
-            member = self.members.named[0] if is_featured else next(self.next_members)
+            member = self.members.featured if is_featured else next(self.next_members)
             checked_in_at = self.choose_check_in_time(member, period)
             status = BookingStatus.CHECKED_IN if checked_in_at else BookingStatus.BOOKED
             if not is_featured and self.random.random() < CANCELLATION_RATE:
@@ -157,6 +160,7 @@ async def seed_schedule(session: AsyncSession, accounts: SeedAccounts) -> None:
                 for member in members[club_name][named_count:]
                 if member.status in (MemberStatus.ACTIVE, MemberStatus.PAST_DUE)
             ],
+            featured=members[club_name][FEATURED_MEMBER_INDEXES[club_name]],
             visitor=members[other_club_name][1],
         )
         for day_offset in DAY_OFFSETS:

@@ -62,7 +62,7 @@ ITEM_TEMPLATES = {
     ),
 }  # fmt: skip
 
-# A featured booking belongs to the club's first member, and is never checked in today.
+# Today and every seventh day from it, a featured booking belongs to the featured member.
 BOOKING_TEMPLATES = {
     "Riverside": (
         BookingTemplate(time(7, 30), 60, SERVICE, "Training with Theo"),

@@ -549,6 +549,12 @@ progress::-moz-progress-bar {
   flex-direction: column;
   gap: 8px;
 }
+.week h2 {
+  display: flex;
+  align-items: center;
+  gap: 8px;
+  min-height: 24px;
+}
 .week .tinted {
   padding: 8px 10px;
   border-radius: 12px;

@@ -16,7 +16,9 @@
 </div>
 {{ forms.choices(form, "category", "Category", [("service", "Service"), ("facility", "Facility")], type="radio") }}
 {{ forms.input(form, "resource_name", "What is booked", maxlength=100, list="resources", autocomplete="off", hint="Such as “Squash court 1” or “Massage with Lena”. Each name takes one booking at a time.") }}
-{% include "schedule/period_fields.html" %}
+<div class="columns">
+  {% include "schedule/period_fields.html" %}
+</div>
 <div class="actions">
   <button class="button primary">Book</button>
   <a class="button quiet" href="{{ back_url }}">Cancel</a>

@@ -9,16 +9,19 @@
 {{ ui.page_header(heading, club.name, back_url, "Attendees" if item else "Schedule") }}
 {% call forms.post(form=form, class="card stack narrow") %}
 {{ forms.choices(form, "kind", "Kind", [("class", "Class"), ("appointment", "Appointment")], type="radio") }}
-{{ forms.input(form, "title", "Title", maxlength=100, list="titles", autocomplete="off") }}
 <div class="columns">
+  {{ forms.input(form, "title", "Title", maxlength=100, list="titles", autocomplete="off") }}
+  {{ forms.input(form, "capacity", "Capacity", type="number", inputmode="numeric") }}
   {{ forms.input(form, "trainer_name", "Trainer", maxlength=100, list="trainers", autocomplete="off") }}
   {{ forms.input(form, "room", "Room", maxlength=100, list="rooms", autocomplete="off") }}
-  {{ forms.input(form, "capacity", "Capacity", type="number", inputmode="numeric") }}
 </div>
-{% include "schedule/period_fields.html" %}
-{% if not item %}
-{{ forms.input(form, "repeat_until", "Repeat weekly until", type="date", hint="Leave empty for one date. The start time stays the same when the clocks change.") }}
-{% elif later_count %}
+<div class="columns">
+  {% include "schedule/period_fields.html" %}
+  {% if not item %}
+  {{ forms.input(form, "repeat_until", "Repeat weekly until", type="date", hint="Leave empty for a single date.") }}
+  {% endif %}
+</div>
+{% if later_count %}
 {{ forms.choices(form, "scope", "Apply to", [("single", "This date only"), ("following", "This and later dates (%d)" % (later_count + 1))], type="radio", hint="Attendees stay booked. Earlier dates never change.") }}
 {% endif %}
 <div class="actions">

@@ -1,6 +1,4 @@
 {% import "forms.html" as forms with context %}
-<div class="columns">
-  {{ forms.input(form, "start_date", "Date", type="date") }}
-  {{ forms.input(form, "start_time", "Start time", type="time", hint="Local time in " ~ club.city ~ ".") }}
-  {{ forms.input(form, "duration_minutes", "Length in minutes", type="number", inputmode="numeric") }}
-</div>
+{{ forms.input(form, "start_date", "Date", type="date") }}
+{{ forms.input(form, "start_time", "Start time", type="time", hint="Local time in " ~ club.city ~ ".") }}
+{{ forms.input(form, "duration_minutes", "Length in minutes", type="number", inputmode="numeric") }}
