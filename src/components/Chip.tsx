@@ -1,0 +1,80 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { colors, getTint, radius, sizes, spacing } from '../theme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+interface ChipProps {
+  label: string;
+  onPress: () => void;
+  selected?: boolean;
+  icon?: IconName;
+  trailingIcon?: IconName;
+  accessibilityLabel?: string;
+}
+
+export function Chip({
+  label,
+  onPress,
+  selected = false,
+  icon,
+  trailingIcon,
+  accessibilityLabel,
+}: ChipProps): ReactNode {
+  const color = selected ? 'accentLight' : 'secondary';
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      aria-selected={selected}
+      onPress={onPress}
+      style={styles.target}
+    >
+      <View style={[styles.chip, selected && styles.selected]}>
+        {icon && <Icon name={icon} size={16} color={color} />}
+        {label ? (
+          <AppText variant="detail" weight="semibold" color={color} numberOfLines={1}>
+            {label}
+          </AppText>
+        ) : null}
+        {trailingIcon && <Icon name={trailingIcon} size={16} color={color} />}
+      </View>
+    </Touchable>
+  );
+}
+
+/** Chips in one line that scrolls from edge to edge, or in several with `wrap`. */
+export function ChipRow({ wrap, children }: { wrap?: boolean; children: ReactNode }): ReactNode {
+  if (wrap) return <View style={styles.wrappingRow}>{children}</View>;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scrollingRow}
+      contentContainerStyle={styles.scrollingContent}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: sizes.touchTarget, maxWidth: 280, justifyContent: 'center' },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: 36,
+    paddingHorizontal: spacing.lg - 2,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.full,
+    backgroundColor: colors.surface,
+  },
+  selected: { ...getTint('accent'), borderColor: `${colors.accent}80` },
+  wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  scrollingRow: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
+  scrollingContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+});

@@ -1,0 +1,93 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { type ColorName, sizes, spacing } from '../theme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface ListRowProps extends Omit<TouchableProps, 'children'> {
+  title: ReactNode;
+  titleColor?: ColorName;
+  detail?: ReactNode;
+  detailColor?: ColorName;
+  leading?: ReactNode;
+  /** Defaults to a chevron when the row has `onPress`. It must not be a control of its own. */
+  trailing?: ReactNode;
+}
+
+export function ListRow({
+  title,
+  titleColor,
+  detail,
+  detailColor = 'secondary',
+  leading,
+  trailing,
+  style,
+  ...touchableProps
+}: ListRowProps): ReactNode {
+  const isPressable = Boolean(touchableProps.onPress);
+  const content = (
+    <>
+      {leading}
+      <View style={styles.text}>
+        <AppText weight="semibold" color={titleColor} numberOfLines={2}>
+          {title}
+        </AppText>
+        {detail ? (
+          <AppText variant="detail" color={detailColor} numberOfLines={2}>
+            {detail}
+          </AppText>
+        ) : null}
+      </View>
+      {trailing === undefined && isPressable ? (
+        <Icon name="chevron-right" color="tertiary" />
+      ) : (
+        trailing
+      )}
+    </>
+  );
+  return isPressable ? (
+    <Touchable style={[styles.row, style]} {...touchableProps}>
+      {content}
+    </Touchable>
+  ) : (
+    <View accessible style={[styles.row, style]}>
+      {content}
+    </View>
+  );
+}
+
+interface ValueRowProps {
+  label: string;
+  value: string;
+  valueColor?: ColorName;
+  onPress?: () => void;
+}
+
+export function ValueRow({ label, value, valueColor, onPress }: ValueRowProps): ReactNode {
+  const Container = onPress ? Touchable : View;
+  return (
+    <Container accessible onPress={onPress} style={[styles.row, styles.valueRow]}>
+      <AppText color="secondary">{label}</AppText>
+      <AppText color={valueColor} style={styles.value}>
+        {value}
+      </AppText>
+      {onPress && <Icon name="chevron-right" color="tertiary" />}
+    </Container>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 60,
+    paddingHorizontal: spacing.lg - 2,
+    paddingVertical: spacing.md - 2,
+  },
+  text: { flex: 1, gap: 1 },
+  valueRow: { minHeight: sizes.touchTarget },
+  value: { flex: 1, textAlign: 'right' },
+});

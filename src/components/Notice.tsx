@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getTint, radius, spacing, type Tone } from '../theme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+
+interface NoticeProps {
+  tone: Tone;
+  icon: IconName;
+  title: string;
+  detail?: string;
+}
+
+export function Notice({ tone, icon, title, detail }: NoticeProps): ReactNode {
+  return (
+    <View accessible role="alert" aria-live="polite" style={[styles.notice, getTint(tone)]}>
+      <Icon name={icon} color={tone} />
+      <View style={styles.text}>
+        <AppText variant="detail" weight="semibold" color={tone}>
+          {title}
+        </AppText>
+        {detail ? (
+          <AppText variant="detail" color="secondary">
+            {detail}
+          </AppText>
+        ) : null}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md - 2,
+    paddingHorizontal: spacing.lg - 2,
+    paddingVertical: spacing.md - 2,
+    borderWidth: 1,
+    borderRadius: radius.tile + 2,
+  },
+  text: { flex: 1 },
+});

@@ -1,0 +1,172 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetModal,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import {
+  createContext,
+  type ReactNode,
+  use,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
+import { BackHandler, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, radius, spacing } from '../theme';
+import { ConfirmPrompt } from './ConfirmPrompt';
+import { registerOpenSheet } from './openSheets';
+import { IsInSheetContext } from './surface';
+import { Touchable } from './Touchable';
+
+const ANIMATION_CONFIG = { duration: 220 };
+
+const SetHasDraftContext = createContext<(hasDraft: boolean) => void>(() => {});
+
+/** Makes the enclosing Sheet ask before it closes while `hasDraft` is true. */
+export function useDiscardGuard(hasDraft: boolean): void {
+  const setHasDraft = use(SetHasDraftContext);
+  useEffect(() => {
+    setHasDraft(hasDraft);
+    return () => setHasDraft(false);
+  }, [hasDraft, setHasDraft]);
+}
+
+interface SheetProps {
+  /** The dialog's name for screen readers. */
+  label: string;
+  onClose: () => void;
+  /**
+   * Rendered through a portal, one render later. Keep an input's state in a component inside the
+   * sheet, or its cursor jumps.
+   */
+  children: ReactNode;
+}
+
+/** A bottom sheet that is open while it is mounted. */
+export function Sheet({ label, onClose, children }: SheetProps): ReactNode {
+  const modal = useRef<BottomSheetModal>(null);
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const [hasDraft, setHasDraft] = useState(false);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  const requestClose = (): void => {
+    Keyboard.dismiss();
+    if (hasDraft) setIsConfirmingDiscard(!isConfirmingDiscard);
+    else onClose();
+  };
+  // The library remounts the backdrop when its component changes identity.
+  const latestRequestClose = useRef(requestClose);
+  useEffect(() => {
+    latestRequestClose.current = requestClose;
+  });
+
+  useEffect(() => {
+    modal.current?.present();
+    const unregister = registerOpenSheet();
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      latestRequestClose.current();
+      return true;
+    });
+    return () => {
+      unregister();
+      subscription.remove();
+    };
+  }, []);
+
+  const renderBackdrop = useCallback(
+    (backdropProps: BottomSheetBackdropProps) => (
+      <BottomSheetBackdrop
+        {...backdropProps}
+        accessible={false}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        opacity={0.65}
+        pressBehavior={0}
+        onPress={() => latestRequestClose.current()}
+      />
+    ),
+    [],
+  );
+
+  return (
+    <BottomSheetModal
+      ref={modal}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      stackBehavior="push"
+      topInset={insets.top}
+      maxDynamicContentSize={height - insets.top - spacing.xl}
+      enablePanDownToClose={!hasDraft}
+      keyboardBehavior="interactive"
+      keyboardBlurBehavior="restore"
+      // Edge-to-edge Android does not resize the window, so the sheet must move by itself.
+      android_keyboardInputMode="adjustPan"
+      animationConfigs={ANIMATION_CONFIG}
+      backdropComponent={renderBackdrop}
+      handleComponent={null}
+      backgroundStyle={styles.background}
+      // Also called after an unmount, when `onClose` may belong to the next sheet.
+      onDismiss={() => modal.current && onClose()}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={label}
+          style={[styles.dialog, { paddingBottom: insets.bottom + spacing.md }]}
+        >
+          <Touchable
+            aria-label="Close"
+            hitSlop={spacing.md}
+            onPress={requestClose}
+            style={styles.handle}
+          >
+            <View style={styles.handleBar} />
+          </Touchable>
+          <IsInSheetContext value>
+            <SetHasDraftContext value={setHasDraft}>
+              <View style={isConfirmingDiscard ? styles.hidden : styles.content}>{children}</View>
+            </SetHasDraftContext>
+            {isConfirmingDiscard && (
+              <ConfirmPrompt
+                destructive
+                title="Discard what you typed?"
+                detail="It hasn’t been saved."
+                confirmLabel="Discard"
+                cancelLabel="Keep editing"
+                onConfirm={onClose}
+                onCancel={() => setIsConfirmingDiscard(false)}
+              />
+            )}
+          </IsInSheetContext>
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: { borderRadius: radius.sheet, backgroundColor: colors.surface },
+  dialog: { paddingHorizontal: spacing.lg },
+  handle: {
+    alignSelf: 'center',
+    paddingHorizontal: spacing.xxl,
+    paddingTop: spacing.md - 2,
+    paddingBottom: spacing.lg,
+  },
+  handleBar: {
+    width: 38,
+    height: 4,
+    borderRadius: radius.full,
+    backgroundColor: colors.tertiary,
+    opacity: 0.5,
+  },
+  content: { gap: spacing.md },
+  hidden: { display: 'none' },
+});
