@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+
+import { useStaff } from '../../api/staffContext';
+import { QuickUnlockCard } from '../access/QuickUnlockCard';
+import { RecentDoorActivity } from '../access/RecentDoorActivity';
+import { Screen } from '../common/Screen';
+import { ScreenScrollView } from '../common/ScreenScrollView';
+import { NextTourCard } from '../tours/NextTourCard';
+import { HomeHeader } from './HomeHeader';
+import { TodayCounts } from './TodayCounts';
+
+export function HomeScreen(): ReactNode {
+  const { hasPermission } = useStaff();
+  return (
+    <Screen header={<HomeHeader />}>
+      <ScreenScrollView>
+        <TodayCounts />
+        {hasPermission('tours.view') && <NextTourCard />}
+        {hasPermission('doors.unlock') && <QuickUnlockCard />}
+        {hasPermission('access.view') && <RecentDoorActivity />}
+      </ScreenScrollView>
+    </Screen>
+  );
+}
