@@ -1,0 +1,58 @@
+import NetInfo from '@react-native-community/netinfo';
+import { act } from '@testing-library/react-native';
+
+const secureItems = new Map<string, string>();
+
+export const secureStorage = {
+  getItemAsync: async (key: string) => secureItems.get(key) ?? null,
+  setItemAsync: async (key: string, value: string) => void secureItems.set(key, value),
+  deleteItemAsync: async (key: string) => void secureItems.delete(key),
+};
+
+interface NetworkState {
+  isConnected: boolean;
+  isInternetReachable?: boolean | null;
+}
+
+let networkState: NetworkState;
+let networkListener: ((state: NetworkState) => void) | undefined;
+
+export async function setNetwork(state: NetworkState) {
+  networkState = state;
+  await act(async () => networkListener?.(state));
+}
+
+export const sockets: FakeWebSocket[] = [];
+
+class FakeWebSocket {
+  onopen?: () => void;
+  onmessage?: (event: { data: string }) => void;
+  onclose?: () => void;
+  send = jest.fn();
+  close = jest.fn();
+
+  constructor(readonly url: string) {
+    sockets.push(this);
+  }
+}
+
+export async function sendLiveUpdate(topic: string, clubId: string | null = 'riverside') {
+  await act(async () => sockets.at(-1)?.onmessage?.({ data: JSON.stringify({ topic, clubId }) }));
+}
+
+export async function closeSocketFromServer() {
+  await act(async () => sockets.at(-1)?.onclose?.());
+}
+
+export function resetDevice() {
+  secureItems.clear();
+  sockets.length = 0;
+  Object.assign(globalThis, { WebSocket: FakeWebSocket });
+  networkState = { isConnected: true };
+  networkListener = undefined;
+  (NetInfo.addEventListener as jest.Mock).mockImplementation((listener) => {
+    networkListener = listener;
+    listener(networkState);
+    return () => (networkListener = undefined);
+  });
+}
