@@ -9,6 +9,7 @@ from frontrack.core.settings import Settings
 from frontrack.mail.delivery import MailDelivery
 from frontrack.mail.messages import MailComposer, MailSender
 from frontrack.mail.models import MailKind
+from frontrack.retention import delete_expired_rows
 from frontrack.staff_administration.mail import ACCOUNT_MAIL_COMPOSERS
 
 MAIL_COMPOSERS: dict[MailKind, MailComposer] = {
@@ -40,7 +41,13 @@ async def deliver_mail(context: JobContext) -> None:
         await delivery.deliver_due_jobs(context.session_factory)
 
 
+async def prune_rows(context: JobContext) -> None:
+    async with context.session_factory.begin() as session:
+        await delete_expired_rows(session)
+
+
 MAIL_JOB = PeriodicJob("deliver_mail", 2, deliver_mail)
 JOBS = [
     MAIL_JOB,
+    PeriodicJob("prune_rows", 600, prune_rows),
 ]

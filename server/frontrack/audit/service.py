@@ -20,6 +20,7 @@ class SubjectType(StrEnum):
     SCHEDULE = "schedule"
     BOOKING = "booking"
     IMPORT = "import"
+    MAIL = "mail"
 
 
 @dataclass(frozen=True)

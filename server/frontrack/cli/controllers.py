@@ -3,6 +3,7 @@ import asyncio
 import click
 
 from frontrack.cli.environment import load_settings, open_session_factory
+from frontrack.core.logs import configure_logging
 from frontrack.core.settings import Settings
 from frontrack.doors.poller import run_poller
 
@@ -15,4 +16,6 @@ async def poll_until_cancelled(settings: Settings) -> None:
 @click.command()
 def poll_controllers() -> None:
     """Keep door states, modes and access events current. Runs until it is stopped."""
-    asyncio.run(poll_until_cancelled(load_settings(Settings)))
+    settings = load_settings(Settings)
+    configure_logging()
+    asyncio.run(poll_until_cancelled(settings))

@@ -19,7 +19,9 @@ HTTP_STATUS_CODES = {
 }
 DATABASE_CONNECTION_ERRORS = (
     OSError,
-    asyncpg.CannotConnectNowError,
+    asyncpg.InvalidAuthorizationSpecificationError,
+    asyncpg.InvalidCatalogNameError,
+    asyncpg.OperatorInterventionError,
     asyncpg.PostgresConnectionError,
     asyncpg.TooManyConnectionsError,
     exc.InterfaceError,

@@ -1,6 +1,15 @@
+from ipaddress import ip_network
 from typing import Annotated, Literal
 
-from pydantic import AfterValidator, EmailStr, IPvAnyNetwork, SecretStr, field_validator
+from pydantic import (
+    AfterValidator,
+    EmailStr,
+    Field,
+    IPvAnyNetwork,
+    SecretStr,
+    ValidationInfo,
+    field_validator,
+)
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 SECRET_KEY_MIN_LENGTH = 32
@@ -38,9 +47,14 @@ class Settings(DatabaseSettings):
     secret_key: Annotated[SecretStr, AfterValidator(require_strong_secret)]
     public_url: str
     redis_url: str = "redis://localhost:6379/0"
+    redis_key_prefix: str = "frontrack:"
+    trusted_proxies: Annotated[list[IPvAnyNetwork], NoDecode] = [
+        ip_network("127.0.0.1"),
+        ip_network("::1"),
+    ]
 
     smtp_host: str | None = None
-    smtp_port: int = 587
+    smtp_port: int = Field(587, ge=1, le=65535)
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
     smtp_username: str = ""
     smtp_password: SecretStr = SecretStr("")
@@ -56,7 +70,21 @@ class Settings(DatabaseSettings):
             raise ValueError("must start with https:// or http://")
         return value.rstrip("/")
 
-    @field_validator("controller_networks", mode="before")
+    @field_validator("redis_url")
+    @classmethod
+    def require_redis_scheme(cls, value: str) -> str:
+        if not value.startswith(("redis://", "rediss://")):
+            raise ValueError("must start with redis:// or rediss://")
+        return value
+
+    @field_validator("mail_from")
+    @classmethod
+    def require_sender_with_smtp(cls, value: str | None, info: ValidationInfo) -> str | None:
+        if value is None and info.data.get("smtp_host"):
+            raise ValueError("is required when SMTP_HOST is set")
+        return value
+
+    @field_validator("controller_networks", "trusted_proxies", mode="before")
     @classmethod
     def split_networks(cls, value: object) -> object:
         return [part.strip() for part in value.split(",")] if isinstance(value, str) else value

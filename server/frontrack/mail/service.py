@@ -1,10 +1,58 @@
+from datetime import timedelta
 from uuid import UUID
 
+from pydantic import TypeAdapter
+from sqlalchemy import select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from frontrack.mail.models import MailJob, MailKind
+from frontrack.core.clock import get_now
+from frontrack.core.errors import NotFoundError
+from frontrack.core.pagination import PAGE_SIZE, decode_cursor, split_page
+from frontrack.core.schemas import Timestamp
+from frontrack.mail.models import MailJob, MailKind, MailStatus
+
+# A job that is this late has been passed over by many ticks of the worker.
+OVERDUE_THRESHOLD = timedelta(minutes=2)
+RETRYABLE_STATUSES = (MailStatus.PENDING, MailStatus.FAILED)
+CURSOR_ADAPTER = TypeAdapter(tuple[Timestamp, UUID])
 
 
 def enqueue_mail(session: AsyncSession, kind: MailKind, recipient: str, reference_id: UUID) -> None:
     """Request a message. It is sent only if the transaction of `session` commits."""
     session.add(MailJob(kind=kind, recipient=recipient, reference_id=reference_id))
+
+
+async def list_mail_jobs(
+    session: AsyncSession, status: MailStatus | None, cursor: str | None
+) -> tuple[list[MailJob], str | None]:
+    """Return one page of jobs, newest first, and the next cursor."""
+    query = select(MailJob).order_by(MailJob.created_at.desc(), MailJob.id.desc())
+    if status:
+        query = query.where(MailJob.status == status)
+    if cursor:
+        key = decode_cursor(cursor, CURSOR_ADAPTER)
+        query = query.where(tuple_(MailJob.created_at, MailJob.id) < key)
+    jobs = (await session.scalars(query.limit(PAGE_SIZE + 1))).all()
+    return split_page(jobs, lambda job: (job.created_at, job.id))
+
+
+async def has_overdue_mail(session: AsyncSession) -> bool:
+    overdue_jobs = select(MailJob.id).where(
+        MailJob.status == MailStatus.PENDING,
+        MailJob.next_attempt_at < get_now() - OVERDUE_THRESHOLD,
+    )
+    return bool(await session.scalar(select(overdue_jobs.exists())))
+
+
+async def retry_mail_job(session: AsyncSession, job_id: UUID) -> MailJob | None:
+    """Make the job due now with a new retry period. Return None when it is sent or cancelled."""
+    job = await session.get(MailJob, job_id, with_for_update=True)
+    if job is None:
+        raise NotFoundError(f"Mail job {job_id} does not exist")
+    if job.status not in RETRYABLE_STATUSES:
+        return None
+    job.status = MailStatus.PENDING
+    job.attempt_count = 0
+    job.last_error = None
+    job.next_attempt_at = get_now()
+    return job
