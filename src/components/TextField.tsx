@@ -15,6 +15,7 @@ export interface TextFieldProps extends TextInputProps {
   /** Keeps `label` for screen readers only. */
   hideLabel?: boolean;
   icon?: IconName;
+  leading?: ReactNode;
   trailing?: ReactNode;
   error?: string | null;
   hint?: string;
@@ -33,6 +34,7 @@ export function TextField({
   label,
   hideLabel,
   icon,
+  leading,
   trailing,
   error,
   hint,
@@ -57,6 +59,7 @@ export function TextField({
         ]}
       >
         {icon && <Icon name={icon} color="tertiary" />}
+        {leading}
         <Input
           aria-label={label}
           keyboardAppearance="dark"

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { useStaff } from '../api/staffContext';
+import type { Club } from '../api/types';
 import { useClockStore } from '../store/clock';
 import { getClubDate, isPhoneTimeDifferent } from '../utils/clubTime';
 
@@ -9,17 +10,19 @@ export function useNow(): number {
   return useClockStore(({ now }) => now);
 }
 
-/** Returns the active club's date, and re-renders only at its midnight. */
-export function useToday(): string {
-  const { club } = useStaff();
-  return useClockStore(({ now }) => getClubDate(now, club.timezone));
+/** Returns the date at `club` (default: the active one), and re-renders only at its midnight. */
+export function useToday(club?: Club): string {
+  const { club: activeClub } = useStaff();
+  const { timezone } = club ?? activeClub;
+  return useClockStore(({ now }) => getClubDate(now, timezone));
 }
 
-/** Returns "Austin time" when the phone's clock differs from the active club's. */
-export function useTimezoneLabel(): string | null {
-  const { club } = useStaff();
-  const isDifferent = useClockStore(({ now }) => isPhoneTimeDifferent(club.timezone, now));
-  return isDifferent ? `${club.city} time` : null;
+/** Returns "Austin time" when the phone's clock differs from `club`'s (default: the active one). */
+export function useTimezoneLabel(club?: Club): string | null {
+  const { club: activeClub } = useStaff();
+  const { timezone, city } = club ?? activeClub;
+  const isDifferent = useClockStore(({ now }) => isPhoneTimeDifferent(timezone, now));
+  return isDifferent ? `${city} time` : null;
 }
 
 /** Holds a screen's date. While today is selected, it follows the club's midnight. */

@@ -7,3 +7,8 @@ export function joinDetails(...parts: (string | null | undefined | false)[]): st
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count} ${count === 1 ? singular : plural}`;
 }
+
+/** Counts code points, as the server's length limits do. */
+export function countCharacters(text: string): number {
+  return [...text].length;
+}
