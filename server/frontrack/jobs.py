@@ -9,6 +9,7 @@ from frontrack.core.settings import Settings
 from frontrack.mail.delivery import MailDelivery
 from frontrack.mail.messages import MailComposer, MailSender
 from frontrack.mail.models import MailKind
+from frontrack.member_import.job import process_pending_imports
 from frontrack.retention import delete_expired_rows
 from frontrack.staff_administration.mail import ACCOUNT_MAIL_COMPOSERS
 
@@ -46,8 +47,13 @@ async def prune_rows(context: JobContext) -> None:
         await delete_expired_rows(session)
 
 
+async def process_imports(context: JobContext) -> None:
+    await process_pending_imports(context.session_factory)
+
+
 MAIL_JOB = PeriodicJob("deliver_mail", 2, deliver_mail)
 JOBS = [
     MAIL_JOB,
+    PeriodicJob("process_imports", 2, process_imports),
     PeriodicJob("prune_rows", 600, prune_rows),
 ]

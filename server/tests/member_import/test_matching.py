@@ -1,9 +1,11 @@
 """What importing does to members that already exist."""
 
 import asyncio
+from datetime import timedelta
 
 import pytest
 
+from frontrack.core.clock import get_now
 from frontrack.member_import import importer
 from frontrack.members.models import Member, Plan
 from tests.member_import.support import (
@@ -14,6 +16,7 @@ from tests.member_import.support import (
     list_members,
     read_fixture,
 )
+from tests.schedule.rows import create_attendee, create_booking, create_item
 
 PAID_UP_TEXT = CANONICAL_TEXT.replace("Past due", "Active").replace("20.00", "0")
 UNNUMBERED_TEXT = "Name,Email,Phone\nAna Díaz,a@example.com,312-555-0142\nBo Díaz,a@example.com,\n"
@@ -76,6 +79,21 @@ async def test_status_and_balance_are_overwritten_on_request(factory, club, impo
 
     member = (await list_members(factory))[0]
     assert (member.status, member.balance_due_cents) == ("active", 0)
+
+
+async def test_overwriting_with_cancelled_cancels_reservations(factory, club):
+    tomorrow = get_now() + timedelta(days=1)
+    members = [await factory.create_member(club, member_number=number) for number in "12"]
+    booking = await create_booking(factory, club, members[0], tomorrow)
+    attendee = await create_attendee(
+        factory, await create_item(factory, club, tomorrow), members[1]
+    )
+    content = "ID,Status\n1,Expired\n2,Expired"
+
+    await import_content(factory, club, content, overwrite_status_and_balance=True)
+
+    assert (await factory.reload(booking)).status == "cancelled"
+    assert await factory.reload(attendee) is None
 
 
 async def test_absent_column_changes_nothing(factory, club, imported):

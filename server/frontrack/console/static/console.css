@@ -80,6 +80,9 @@ time,
 .secondary {
   color: var(--text-secondary);
 }
+.wrap-anywhere {
+  overflow-wrap: anywhere;
+}
 .icon {
   width: 20px;
   height: 20px;
