@@ -58,6 +58,7 @@ export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
   return (
     <Toast
+      type="message"
       config={config}
       topOffset={insets.top + spacing.sm}
       bottomOffset={insets.bottom + sizes.tabBar + spacing.md}
