@@ -1,11 +1,18 @@
-import type { NavigatorScreenParams } from '@react-navigation/native';
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
+import type { CompositeNavigationProp, NavigatorScreenParams } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+import type { Schemas } from '../api/types';
 
 export type TabParams = {
   Home: undefined;
-  Schedule: undefined;
+  /** Without `date`, Schedule and Bookings show today and follow the club's midnight. */
+  Schedule: { date?: string; kind?: Schemas['ScheduleKind'] } | undefined;
   Members: undefined;
-  Bookings: undefined;
+  Bookings: { date?: string; category?: Schemas['BookingCategory'] } | undefined;
   Access: undefined;
 };
 
@@ -28,6 +35,11 @@ export type StackParams = {
 export type StackScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<
   StackParams,
   Name
+>;
+
+export type TabNavigation<Name extends keyof TabParams> = CompositeNavigationProp<
+  BottomTabNavigationProp<TabParams, Name>,
+  NativeStackNavigationProp<StackParams>
 >;
 
 declare global {

@@ -1,5 +1,5 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { FlatList, type FlatListProps, StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
@@ -20,6 +20,7 @@ interface QueryListProps<Data, Item> extends Omit<FlatListProps<Item>, 'data'> {
   empty: ReactNode;
   /** Pass true for GroupedRow items, which have no gap between them. */
   grouped?: boolean;
+  ref?: Ref<FlatList<Item>>;
 }
 
 /** The body of a Screen that is one virtualized list, with all of its states. */
