@@ -45,6 +45,15 @@ export function getClubDate(instant: Instant, timezone: string): string {
   return getWallClock(instant, timezone).date;
 }
 
+export function getPartOfDay(
+  instant: Instant,
+  timezone: string,
+): 'Morning' | 'Afternoon' | 'Evening' {
+  const { hour } = getWallClock(instant, timezone);
+  if (hour < 12) return 'Morning';
+  return hour < 17 ? 'Afternoon' : 'Evening';
+}
+
 /** Returns the ISO 8601 timestamp at which the club's clock shows `wallClock`. */
 export function convertToInstant({ date, hour, minute }: WallClock, timezone: string): string {
   return fromZonedTime(`${date}T${padNumber(hour)}:${padNumber(minute)}`, timezone).toISOString();

@@ -10,19 +10,14 @@ import { Touchable } from '../../components/Touchable';
 import { useTimezoneLabel } from '../../hooks/useClubClock';
 import { useClockStore } from '../../store/clock';
 import { spacing } from '../../theme';
-import { getWallClock } from '../../utils/clubTime';
+import { getPartOfDay } from '../../utils/clubTime';
 import { getFirstName } from '../../utils/names';
 import { joinDetails } from '../../utils/text';
-
-function getGreeting(hour: number): string {
-  if (hour < 12) return 'Good morning';
-  return hour < 17 ? 'Good afternoon' : 'Good evening';
-}
 
 export function HomeHeader(): ReactNode {
   const navigation = useNavigation();
   const { user, club } = useStaff();
-  const greeting = useClockStore(({ now }) => getGreeting(getWallClock(now, club.timezone).hour));
+  const partOfDay = useClockStore(({ now }) => getPartOfDay(now, club.timezone));
   const clubLabel = joinDetails(club.name, useTimezoneLabel() ?? club.city);
   return (
     <View style={styles.header}>
@@ -44,7 +39,7 @@ export function HomeHeader(): ReactNode {
           <Icon name="chevron-down" size={16} color="accentLight" />
         </Touchable>
         <AppText variant="title" role="heading" numberOfLines={2} style={styles.greeting}>
-          {greeting}, {getFirstName(user.name)}
+          Good {partOfDay.toLowerCase()}, {getFirstName(user.name)}
         </AppText>
       </View>
       <Touchable aria-label="Settings" onPress={() => navigation.navigate('Settings')}>
