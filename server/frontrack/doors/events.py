@@ -24,6 +24,7 @@ from frontrack.staff.permissions import Permission
 STAFF_HISTORY_HOURS = 24
 CURSOR_ADAPTER: TypeAdapter[tuple[Timestamp, UUID]] = TypeAdapter(tuple[Timestamp, UUID])
 SORT_KEY = tuple_(AccessEvent.occurred_at, AccessEvent.id)
+DOOR_NAME = select(Door.name).where(Door.id == AccessEvent.door_id).scalar_subquery()
 
 FAILURE_DETAILS = {
     DoorFailureReason.NO_RESPONSE: "Door did not respond",
@@ -96,12 +97,11 @@ async def list_events(
     if cursor:
         conditions.append(decode_cursor(cursor, CURSOR_ADAPTER) > SORT_KEY)
 
-    door_name = select(Door.name).where(Door.id == AccessEvent.door_id).scalar_subquery()
     rows = await session.execute(
         select(
             AccessEvent.id,
             AccessEvent.door_id,
-            door_name.label("door_name"),
+            DOOR_NAME.label("door_name"),
             AccessEvent.club_id,
             AccessEvent.occurred_at,
             AccessEvent.kind,

@@ -1,0 +1,1 @@
+"""What an admin does with controllers and doors in the console."""
