@@ -1,7 +1,6 @@
 """Notes and past account actions of the named members."""
 
 # The sample tables are easier to read with one row on each line.
-# ruff: noqa: E501
 
 from datetime import timedelta
 from uuid import UUID

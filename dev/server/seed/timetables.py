@@ -1,7 +1,5 @@
 """The weekly classes, appointments and bookings of the two busy clubs."""
 
-# ruff: noqa: E501
-
 from datetime import time
 from typing import NamedTuple
 

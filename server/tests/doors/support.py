@@ -6,6 +6,7 @@ from functools import cache
 from dev.server.fake_controller.application import FakeController
 from dev.server.fake_controller.device import Device, FakeDoor
 from dev.server.fake_controller.listener import LoopbackListener
+from frontrack.doors.deadline import COMMAND_TIMEOUT_SECONDS
 from frontrack.doors.models import AccessEvent, AuthScheme, Controller, Door
 from frontrack.doors.passwords import encrypt_password
 
@@ -95,3 +96,16 @@ def advance_event_loop_clock(seconds):
     loop = asyncio.get_running_loop()
     get_time = loop.time
     loop.time = lambda: get_time() + seconds
+
+
+async def await_after_deadline(request, has_reached_controller):
+    """Send `request`, skip the wait for its deadline, and return its response."""
+    task = asyncio.create_task(request)
+    await wait_until(has_reached_controller)
+    advance_event_loop_clock(COMMAND_TIMEOUT_SECONDS)
+    return await task
+
+
+async def poll_once(poller):
+    await poller.start_polls()
+    await asyncio.gather(*poller.tasks.values())

@@ -1,7 +1,6 @@
-from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query, Request, Response
+from fastapi import APIRouter, Request, Response
 
 from frontrack.clubs.service import list_clubs
 from frontrack.console.forms import Form, parse_form
