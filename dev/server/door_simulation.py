@@ -13,8 +13,8 @@ from starlette.routing import Mount
 
 from dev.server.fake_controller.application import FakeController
 from dev.server.fake_controller.device import Device, FakeDoor
-from dev.server.fake_controller.listener import LoopbackListener
 from dev.server.logins import PASSWORD
+from dev.server.loopback_listener import LoopbackListener
 from dev.server.outbox import require_loopback_client
 from dev.server.seed.access_events import (
     BADGE_DENIALS,

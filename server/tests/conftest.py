@@ -3,6 +3,7 @@
 import asyncio
 import os
 import secrets
+from contextlib import aclosing
 from uuid import uuid4
 
 import httpx
@@ -15,11 +16,14 @@ from dev.server.databases import (
     execute_maintenance_statement,
     replace_database_name,
 )
+from dev.server.loopback_listener import LoopbackListener
 from frontrack.app import create_app
 from frontrack.auth.models import Audience
 from frontrack.auth.passwords import password_context
 from frontrack.console.cookies import SESSION_COOKIE
+from frontrack.core.database import open_connection
 from frontrack.core.migration import upgrade_database
+from frontrack.core.notifications import CLUB_CHANNEL, ClubChange
 from frontrack.core.settings import Settings
 from frontrack.models import metadata
 from tests.support.console import ConsoleClient
@@ -155,3 +159,33 @@ def anonymous_console(transport):
 async def console(transport, factory, admin):
     cookies = {SESSION_COOKIE: await factory.create_token(admin, Audience.CONSOLE)}
     return ConsoleClient(transport=transport, base_url="http://localhost", cookies=cookies)
+
+
+@pytest.fixture(scope="module")
+async def server_url(app):
+    """The address of `app`, served on the tests' event loop."""
+    async with aclosing(LoopbackListener(app)) as listener:
+        yield listener.url
+
+
+@pytest.fixture
+async def collect_changes(database_url):
+    """Return a function that returns the (topic, club id) pairs committed during the test."""
+    changes = set()
+
+    def add_change(_connection, _process_id, _channel, payload):
+        change = ClubChange.model_validate_json(payload)
+        changes.add((change.topic, change.club_id))
+
+    async def collect():
+        # Notifications arrive in commit order, so this one follows all the others.
+        is_flushed = asyncio.Event()
+        await connection.add_listener("flush", lambda *_: is_flushed.set())
+        await connection.execute("NOTIFY flush")
+        await is_flushed.wait()
+        return changes
+
+    connection = await open_connection(database_url)
+    await connection.add_listener(CLUB_CHANNEL, add_change)
+    yield collect
+    await connection.close()

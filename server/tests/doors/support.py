@@ -5,7 +5,7 @@ from functools import cache
 
 from dev.server.fake_controller.application import FakeController
 from dev.server.fake_controller.device import Device, FakeDoor
-from dev.server.fake_controller.listener import LoopbackListener
+from dev.server.loopback_listener import LoopbackListener
 from frontrack.doors.deadline import COMMAND_TIMEOUT_SECONDS
 from frontrack.doors.models import AccessEvent, AuthScheme, Controller, Door
 from frontrack.doors.passwords import encrypt_password

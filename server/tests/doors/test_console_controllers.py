@@ -4,7 +4,14 @@ import trustme
 from frontrack.audit.models import AuditEntry
 from frontrack.doors.models import Controller
 from frontrack.doors.passwords import decrypt_password
-from tests.doors.support import PASSWORD, USERNAME, create_controller, create_event, get_shared_listener, list_events
+from tests.doors.support import (
+    PASSWORD,
+    USERNAME,
+    create_controller,
+    create_event,
+    get_shared_listener,
+    list_events,
+)
 from tests.support.console import get_field_error, get_text, parse_html
 
 NEW_PATH = "/admin/doors/controllers/new"

@@ -12,7 +12,7 @@ from pydantic import SecretStr
 from starlette.responses import JSONResponse, RedirectResponse, Response
 
 from dev.server.fake_controller.device import FakeDoor
-from dev.server.fake_controller.listener import LoopbackListener
+from dev.server.loopback_listener import LoopbackListener
 from frontrack.core.settings import Settings
 from frontrack.doors.drivers import create_driver
 from frontrack.doors.drivers.connection import MAX_REPLY_BYTES, Endpoint, resolve_allowed_address
@@ -28,7 +28,9 @@ FAULT = {"Fault": "env:Sender", "FaultCode": None}
 @pytest.fixture
 async def endpoint(settings, fake):
     encrypted_password = encrypt_password(settings, PASSWORD)
-    return Endpoint(get_shared_listener().url, AuthScheme.DIGEST, USERNAME, encrypted_password, None)
+    return Endpoint(
+        get_shared_listener().url, AuthScheme.DIGEST, USERNAME, encrypted_password, None
+    )
 
 
 @pytest.fixture(scope="module")

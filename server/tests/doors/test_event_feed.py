@@ -105,7 +105,15 @@ async def test_events_of_another_club_are_not_listed(
     ("can_view_members", "is_same_club"), [(True, True), (True, False), (False, True)]
 )
 async def test_member_is_linked_only_when_the_user_may_open_the_profile(
-    factory, staff, staff_client, request_events, club, other_club, door, can_view_members, is_same_club
+    factory,
+    staff,
+    staff_client,
+    request_events,
+    club,
+    other_club,
+    door,
+    can_view_members,
+    is_same_club,
 ):
     if not can_view_members:
         await factory.update(staff, permissions=["access.view"])

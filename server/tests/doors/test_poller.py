@@ -5,7 +5,7 @@ import pytest
 from sqlalchemy import func, select, text
 
 from dev.server.fake_controller.device import Behavior
-from dev.server.fake_controller.listener import LoopbackListener
+from dev.server.loopback_listener import LoopbackListener
 from frontrack.core.clock import get_now
 from frontrack.doors import controller_monitor
 from frontrack.doors import poller as poller_module

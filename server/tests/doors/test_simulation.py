@@ -31,4 +31,6 @@ async def test_restart_keeps_a_changed_mode_and_repeats_no_event(
     event_count = len(await factory.list_rows(AccessEvent, AccessEvent.door_id == door.id))
     async with run_door_simulation(dev_app, is_seeded=True):
         assert (await request_unlock(client, door)).json()["alreadyUnlocked"]
-    assert len(await factory.list_rows(AccessEvent, AccessEvent.door_id == door.id)) == event_count + 1
+    assert (
+        len(await factory.list_rows(AccessEvent, AccessEvent.door_id == door.id)) == event_count + 1
+    )

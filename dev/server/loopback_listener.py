@@ -17,7 +17,6 @@ class LoopbackListener(uvicorn.Server):
                 app,
                 interface="asgi3",
                 lifespan="off",
-                ws="none",
                 log_config=None,
                 access_log=False,
                 ssl_certfile=certificate_path,
