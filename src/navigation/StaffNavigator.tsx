@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 
 import { useStaff } from '../api/staffContext';
 import { SwitchClubScreen } from '../screens/clubs/SwitchClubScreen';
+import { AccountHistoryScreen } from '../screens/members/AccountHistoryScreen';
 import { MemberNotesScreen } from '../screens/members/MemberNotesScreen';
 import { MemberProfileScreen } from '../screens/members/MemberProfileScreen';
 import { ChangePasswordScreen } from '../screens/settings/ChangePasswordScreen';
@@ -38,6 +39,7 @@ export function StaffNavigator(): ReactNode {
             <Stack.Group>
               <Stack.Screen name="MemberProfile" component={MemberProfileScreen} />
               <Stack.Screen name="MemberNotes" component={MemberNotesScreen} />
+              <Stack.Screen name="AccountHistory" component={AccountHistoryScreen} />
             </Stack.Group>
           )}
         </Stack.Navigator>

@@ -30,6 +30,7 @@ export type StackParams = {
   TourResults: undefined;
   MemberProfile: { memberId: string };
   MemberNotes: { memberId: string };
+  AccountHistory: { memberId: string };
 };
 
 export type StackScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<

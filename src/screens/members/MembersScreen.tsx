@@ -1,5 +1,39 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
+
+import { useStaff } from '../../api/staffContext';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { SearchField } from '../../components/SearchField';
+import { countCharacters } from '../../utils/text';
+import { Screen } from '../common/Screen';
+import { MemberSearchResults } from './MemberSearchResults';
+import { RecentMembers } from './RecentMembers';
+
+const MIN_QUERY_LENGTH = 2;
 
 export function MembersScreen(): ReactNode {
-  return null;
+  const { user, club } = useStaff();
+  const [query, setQuery] = useState('');
+  return (
+    <Screen
+      header={
+        <>
+          <ScreenHeader
+            title="Members"
+            subtitle={user.clubs.length > 1 ? `Across your ${user.clubs.length} clubs` : club.name}
+          />
+          <SearchField
+            label="Search members"
+            placeholder="Name, member number or phone"
+            onSearch={setQuery}
+          />
+        </>
+      }
+    >
+      {countCharacters(query) >= MIN_QUERY_LENGTH ? (
+        <MemberSearchResults query={query} />
+      ) : (
+        <RecentMembers />
+      )}
+    </Screen>
+  );
 }
