@@ -4,6 +4,7 @@ from typing import TypeVar
 
 import click
 from pydantic import ValidationError
+from sqlalchemy.exc import DBAPIError
 
 from frontrack.core.database import SessionFactory, create_engine, create_session_factory
 from frontrack.core.settings import DatabaseSettings
@@ -28,5 +29,10 @@ async def open_session_factory(settings: DatabaseSettings) -> AsyncIterator[Sess
     engine = create_engine(settings.database_url)
     try:
         yield create_session_factory(engine)
+    except (OSError, DBAPIError) as error:
+        raise click.ClickException(
+            f"{error.orig if isinstance(error, DBAPIError) else error}\n"
+            "Check DATABASE_URL, and that `frontrack migrate` has run."
+        ) from None
     finally:
         await engine.dispose()

@@ -56,15 +56,15 @@ async def resolve_link(
 ) -> tuple[PasswordLink, StaffUser] | LinkRefusal:
     """Return the usable link with its user, both locked, or the reason to refuse `token`."""
     result = await session.execute(
-        select(PasswordLink, StaffUser)
-        .join(StaffUser)
+        select(StaffUser, PasswordLink)
+        .join(PasswordLink)
         .where(PasswordLink.token_hash == hash_token(token))
         .with_for_update(key_share=True)
     )
     row = result.one_or_none()
     if row is None:
         return LinkRefusal.INVALID
-    link, user = row
+    user, link = row
     if link.used_at is not None:
         return LinkRefusal.USED
     if link.link_version != user.link_version:

@@ -2,7 +2,9 @@ import asyncio
 
 import pytest
 
+from frontrack.core.clock import get_now
 from frontrack.mail.rendering import render_html
+from frontrack.retention import MAIL_RETENTION, delete_expired_rows
 from frontrack.staff.models import StaffUser
 from tests.accounts.steps import (
     NEW_PASSWORD,
@@ -140,3 +142,13 @@ async def test_rejected_request_can_still_be_approved(anonymous, console, applic
 
 async def test_approved_account_cannot_be_rejected(console, staff):
     assert (await run_action(console, staff, "reject")).status_code == 409
+
+
+async def test_only_unverified_requests_are_pruned(
+    anonymous, factory, applicant, invitee, time_machine
+):
+    await request_access(anonymous)
+    time_machine.move_to(get_now() + MAIL_RETENTION)
+    async with factory.session_factory.begin() as session:
+        await delete_expired_rows(session)
+    assert {user.id for user in await factory.list_rows(StaffUser)} == {applicant.id, invitee.id}

@@ -3,6 +3,7 @@ import asyncio
 import pytest
 from click.testing import CliRunner
 
+from dev.server.databases import create_database_if_missing
 from frontrack.cli import main
 from frontrack.staff.models import StaffUser
 from tests.accounts.steps import NEW_PASSWORD, get_user, list_entries
@@ -10,13 +11,13 @@ from tests.accounts.steps import NEW_PASSWORD, get_user, list_entries
 
 @pytest.fixture
 def create_admin(database_url, session_factory):
-    async def run_command(email="Rosa@Example.com", *options, password=NEW_PASSWORD):
+    async def run_command(email="Rosa@Example.com", *options, password=NEW_PASSWORD, url=None):
         return await asyncio.to_thread(
             CliRunner().invoke,
             main,
             ["create-admin", "--name", "Rosa Delgado", "--email", email, *options],
             input=f"{password}\n",
-            env={"DATABASE_URL": database_url, "SECRET_KEY": None, "PUBLIC_URL": None},
+            env={"DATABASE_URL": url or database_url, "SECRET_KEY": None, "PUBLIC_URL": None},
         )
 
     return run_command
@@ -53,3 +54,8 @@ async def test_reset_existing_recovers_an_admin(create_admin, anonymous_console,
     await factory.update(admin, active=False)
     await create_admin(admin.email, "--reset-existing")
     assert await get_landing_path(anonymous_console, admin.email) == "/admin/staff"
+
+
+async def test_unmigrated_database_names_the_next_step(create_admin, unused_database_url):
+    await create_database_if_missing(unused_database_url)
+    assert "frontrack migrate" in (await create_admin(url=unused_database_url)).output
