@@ -11,6 +11,8 @@ interface ListRowProps extends Omit<TouchableProps, 'children'> {
   titleColor?: ColorName;
   detail?: ReactNode;
   detailColor?: ColorName;
+  /** A third line, below `detail`. */
+  note?: string | null;
   leading?: ReactNode;
   /** Defaults to a chevron when the row has `onPress`. It must not be a control of its own. */
   trailing?: ReactNode;
@@ -21,6 +23,7 @@ export function ListRow({
   titleColor,
   detail,
   detailColor = 'secondary',
+  note,
   leading,
   trailing,
   style,
@@ -37,6 +40,11 @@ export function ListRow({
         {detail ? (
           <AppText variant="detail" color={detailColor} numberOfLines={2}>
             {detail}
+          </AppText>
+        ) : null}
+        {note ? (
+          <AppText variant="caption" color="tertiary">
+            {note}
           </AppText>
         ) : null}
       </View>
