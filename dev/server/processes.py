@@ -14,7 +14,7 @@ import httpx
 
 FRONTRACK_COMMAND = str(Path(sys.executable).with_name("frontrack"))
 WAIT_TIMEOUT_SECONDS = 90
-POLL_INTERVAL_SECONDS = 0.1
+POLL_INTERVAL_SECONDS = 0.05
 
 
 def find_free_port() -> int:
@@ -23,9 +23,13 @@ def find_free_port() -> int:
         return port
 
 
-async def wait_until(check_condition: Callable[[], Awaitable[object]]) -> None:
+async def wait_until(check_condition: Callable[[], object]) -> None:
+    """Wait until the function or coroutine function `check_condition` returns a true value."""
     async with asyncio.timeout(WAIT_TIMEOUT_SECONDS):
-        while not await check_condition():  # noqa: ASYNC110
+        while True:
+            result = check_condition()
+            if await result if isinstance(result, Awaitable) else result:
+                return
             await asyncio.sleep(POLL_INTERVAL_SECONDS)
 
 

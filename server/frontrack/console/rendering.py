@@ -42,6 +42,12 @@ def render_page(
     return response
 
 
+def create_download_response(filename: str, content: bytes, media_type: str) -> Response:
+    disposition = f"attachment; filename*=UTF-8''{quote(filename)}"
+    headers = SECURITY_HEADERS | {"Content-Disposition": disposition}
+    return Response(content, headers=headers, media_type=media_type)
+
+
 def redirect_to(request: Request, path: str, notice: str | None = None) -> Response:
     """Redirect to `path`, whose page shows `notice` once."""
     response = RedirectResponse(path, 303)

@@ -6,13 +6,13 @@ from functools import cache
 from dev.server.fake_controller.application import FakeController
 from dev.server.fake_controller.device import Device, FakeDoor
 from dev.server.loopback_listener import LoopbackListener
+from dev.server.processes import wait_until
 from frontrack.doors.deadline import COMMAND_TIMEOUT_SECONDS
 from frontrack.doors.models import AccessEvent, AuthScheme, Controller, Door
 from frontrack.doors.passwords import encrypt_password
 
 USERNAME = "root"
 PASSWORD = "controller pässword"
-WAIT_TIMEOUT_SECONDS = 20
 
 
 class SharedListener(LoopbackListener):
@@ -79,16 +79,6 @@ def request_unlock(client, door, club_id=None):
 
 def request_mode(client, door, mode):
     return client.patch(f"/doors/{door.id}/mode", json={"mode": mode})
-
-
-async def wait_until(is_satisfied):
-    """Wait until the function or coroutine function `is_satisfied` returns a true value."""
-    async with asyncio.timeout(WAIT_TIMEOUT_SECONDS):
-        while True:
-            result = is_satisfied()
-            if await result if asyncio.iscoroutine(result) else result:
-                return
-            await asyncio.sleep(0.005)
 
 
 def advance_event_loop_clock(seconds):

@@ -4,6 +4,7 @@ import pytest
 from sqlalchemy import func, select
 
 from dev.server.fake_controller.device import Behavior
+from dev.server.processes import wait_until
 from frontrack.core.clock import get_now
 from frontrack.doors.deadline import COMMAND_TIMEOUT_SECONDS
 from frontrack.doors.modes import store_polled_mode
@@ -13,7 +14,6 @@ from tests.doors.support import (
     list_events,
     poll_once,
     request_mode,
-    wait_until,
 )
 
 

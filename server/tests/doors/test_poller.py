@@ -6,6 +6,7 @@ from sqlalchemy import func, select, text
 
 from dev.server.fake_controller.device import Behavior
 from dev.server.loopback_listener import LoopbackListener
+from dev.server.processes import wait_until
 from frontrack.core.clock import get_now
 from frontrack.doors import controller_monitor
 from frontrack.doors import poller as poller_module
@@ -18,7 +19,6 @@ from tests.doors.support import (
     create_door,
     list_events,
     poll_once,
-    wait_until,
 )
 
 LOCK_HOLDERS_QUERY = text(

@@ -4,6 +4,7 @@ from datetime import timedelta
 import pytest
 
 from dev.server.fake_controller.device import Behavior
+from dev.server.processes import wait_until
 from frontrack.core.clock import get_now
 from frontrack.core.database import POOL_SIZE
 from frontrack.doors.deadline import COMMAND_EXPIRY, COMMAND_TIMEOUT_SECONDS
@@ -15,7 +16,6 @@ from tests.doors.support import (
     list_events,
     poll_once,
     request_unlock,
-    wait_until,
 )
 
 

@@ -8,7 +8,7 @@ from starlette.datastructures import UploadFile
 
 from frontrack.clubs.service import get_club, list_clubs
 from frontrack.console.forms import ERROR_MESSAGES, Form, parse_form
-from frontrack.console.rendering import SECURITY_HEADERS, redirect_to, render_page
+from frontrack.console.rendering import create_download_response, redirect_to, render_page
 from frontrack.console.session import CurrentAdmin
 from frontrack.core.dependencies import DatabaseSession
 from frontrack.core.pagination import Cursor
@@ -225,6 +225,5 @@ async def get_progress(member_import: RequestedImport) -> dict[str, int | bool]:
 
 @router.get("/{import_id}/details.csv")
 async def download_details(session: DatabaseSession, import_id: UUID) -> Response:
-    headers = {"Content-Disposition": 'attachment; filename="import-details.csv"'}
     content = await service.get_details_csv(session, import_id)
-    return Response(content, headers=SECURITY_HEADERS | headers, media_type="text/csv")
+    return create_download_response("import-details.csv", content, "text/csv")

@@ -1,4 +1,3 @@
-from urllib.parse import quote
 from uuid import UUID
 
 from fastapi import APIRouter, Request, Response
@@ -8,7 +7,7 @@ from starlette.datastructures import UploadFile
 
 from frontrack.auth.principal import Principal
 from frontrack.console.forms import Form, parse_form
-from frontrack.console.rendering import SECURITY_HEADERS, redirect_to, render_page
+from frontrack.console.rendering import create_download_response, redirect_to, render_page
 from frontrack.console.session import CurrentAdmin
 from frontrack.core.dependencies import DatabaseSession
 from frontrack.core.schemas import Name
@@ -90,9 +89,7 @@ async def update_plan(
 @router.get("/{plan_id}/agreement")
 async def download_agreement(plan_id: UUID, session: DatabaseSession) -> Response:
     agreement = await plans.get_agreement(session, plan_id)
-    disposition = f"attachment; filename*=UTF-8''{quote(agreement.filename)}"
-    headers = SECURITY_HEADERS | {"Content-Disposition": disposition}
-    return Response(agreement.content, media_type="application/pdf", headers=headers)
+    return create_download_response(agreement.filename, agreement.content, "application/pdf")
 
 
 @router.post("/{plan_id}/remove-agreement")

@@ -391,6 +391,14 @@ tbody tr {
 .table {
   overflow: hidden;
 }
+.table > .section-header {
+  padding: 12px 14px;
+  background: color-mix(in srgb, var(--raised) 50%, transparent);
+}
+.table > .section-header + table {
+  border-top: 1px solid var(--border);
+  table-layout: fixed;
+}
 table {
   width: 100%;
   border-collapse: collapse;

@@ -6,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from frontrack.clubs.local_time import get_today
 from frontrack.clubs.service import list_clubs
 from frontrack.console.forms import Form, parse_form
-from frontrack.console.rendering import SECURITY_HEADERS, render_page
+from frontrack.console.rendering import create_download_response, render_page
 from frontrack.console.session import CurrentAdmin
 from frontrack.core.dependencies import DatabaseSession
 from frontrack.doors.administration.export import (
@@ -64,8 +64,7 @@ async def submit_export(
         try:
             content = await export_events(session, admin.user, export)
             filename = f"door-events-{export.first_date}-to-{export.last_date}.csv"
-            headers = {"Content-Disposition": f'attachment; filename="{filename}"'}
-            return Response(content, headers=SECURITY_HEADERS | headers, media_type="text/csv")
+            return create_download_response(filename, content, "text/csv")
         except TooManyEventsError:
             form.errors["last_date"] = TOO_MANY_EVENTS_MESSAGE
     return await render_export_form(request, session, form)

@@ -20,7 +20,7 @@
   </div>
   {% for controller in club_controllers %}
   {% set controller_doors = club_doors | selectattr("controller_id", "eq", controller.id) | list %}
-  <div class="table doors">
+  <div class="table">
     <div class="section-header">
       <div class="person">
         <span class="avatar tinted accent">{{ ui.icon("lan-connect") }}</span>
