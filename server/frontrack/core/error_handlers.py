@@ -24,7 +24,6 @@ DATABASE_CONNECTION_ERRORS = (
     asyncpg.OperatorInterventionError,
     asyncpg.PostgresConnectionError,
     asyncpg.TooManyConnectionsError,
-    exc.InterfaceError,
     exc.TimeoutError,
 )
 
@@ -34,6 +33,14 @@ class Failure:
     status_code: int
     body: ErrorResponse
     headers: Mapping[str, str] = field(default_factory=dict)
+
+
+def is_database_unavailable(error: Exception) -> bool:
+    if isinstance(error, exc.DBAPIError):
+        return error.connection_invalidated or isinstance(
+            error.driver_exception, DATABASE_CONNECTION_ERRORS
+        )
+    return isinstance(error, DATABASE_CONNECTION_ERRORS)
 
 
 def classify_exception(error: Exception) -> Failure:
@@ -53,9 +60,7 @@ def classify_exception(error: Exception) -> Failure:
         code = HTTP_STATUS_CODES.get(error.status_code, ErrorCode.BAD_REQUEST)
         body = ErrorResponse(code=code, message=error.detail)
         return Failure(error.status_code, body, error.headers or {})
-    if isinstance(error, DATABASE_CONNECTION_ERRORS) or (
-        isinstance(error, exc.DBAPIError) and error.connection_invalidated
-    ):
+    if is_database_unavailable(error):
         message = "No database connection is available"
         return Failure(503, ErrorResponse(code=ErrorCode.DATABASE_UNAVAILABLE, message=message))
     return Failure(500, ErrorResponse(code=ErrorCode.INTERNAL_ERROR, message="Unhandled exception"))

@@ -10,7 +10,7 @@ from frontrack.auth.models import Audience
 from frontrack.auth.principal import Principal
 from frontrack.auth.sessions import authenticate_token
 from frontrack.core.clock import get_now
-from frontrack.core.error_handlers import DATABASE_CONNECTION_ERRORS
+from frontrack.core.error_handlers import is_database_unavailable
 from frontrack.core.errors import ApiError
 from frontrack.realtime.listener import ChangeListener
 from frontrack.realtime.subscription import Subscription
@@ -35,7 +35,9 @@ async def stream_changes(websocket: WebSocket) -> None:
             await serve_socket(websocket)
         except (ApiError, ValidationError, TimeoutError):
             await websocket.close(status.WS_1008_POLICY_VIOLATION)
-        except DATABASE_CONNECTION_ERRORS:
+        except Exception as error:
+            if not is_database_unavailable(error):
+                raise
             await websocket.close(status.WS_1013_TRY_AGAIN_LATER)
         else:
             await websocket.close()

@@ -59,3 +59,10 @@ async def test_health_is_503_without_the_database(settings, unused_tcp_port):
         "http://localhost/health"
     )
     assert (response.status_code, response.json()["code"]) == (503, "database_unavailable")
+
+
+async def test_health_is_503_when_postgresql_refuses_the_connection(settings, unused_database_url):
+    app = create_app(settings.model_copy(update={"database_url": unused_database_url}))
+    transport = httpx.ASGITransport(app, raise_app_exceptions=False)
+    response = await httpx.AsyncClient(transport=transport).get("http://localhost/health")
+    assert (response.status_code, response.json()["code"]) == (503, "database_unavailable")
