@@ -11,7 +11,9 @@ import { ChangePasswordScreen } from '../screens/settings/ChangePasswordScreen';
 import { PermissionsScreen } from '../screens/settings/PermissionsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TourResultsScreen } from '../screens/tours/TourResultsScreen';
+import { TourSearchScreen } from '../screens/tours/TourSearchScreen';
 import { ToursScreen } from '../screens/tours/ToursScreen';
+import { UnresolvedToursScreen } from '../screens/tours/UnresolvedToursScreen';
 import { MainTabs } from './MainTabs';
 import { navigationTheme, Stack } from './stack';
 
@@ -30,6 +32,8 @@ export function StaffNavigator(): ReactNode {
           {hasPermission('tours.view') && (
             <Stack.Group>
               <Stack.Screen name="Tours" component={ToursScreen} />
+              <Stack.Screen name="TourSearch" component={TourSearchScreen} />
+              <Stack.Screen name="UnresolvedTours" component={UnresolvedToursScreen} />
               {user.role !== 'staff' && (
                 <Stack.Screen name="TourResults" component={TourResultsScreen} />
               )}

@@ -26,7 +26,9 @@ export type StackParams = {
   Settings: undefined;
   Permissions: undefined;
   ChangePassword: undefined;
-  Tours: { date?: string } | undefined;
+  Tours: { date?: string; showFollowUps?: boolean } | undefined;
+  TourSearch: undefined;
+  UnresolvedTours: undefined;
   TourResults: undefined;
   MemberProfile: { memberId: string };
   MemberNotes: { memberId: string };

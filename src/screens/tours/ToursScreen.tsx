@@ -1,5 +1,146 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
-export function ToursScreen(): ReactNode {
+import { useStaff } from '../../api/staffContext';
+import { type Tour, usePendingTourCounts, useTours } from '../../api/tours';
+import { Button } from '../../components/Button';
+import { DateStrip } from '../../components/DateStrip';
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import { Notice } from '../../components/Notice';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { Touchable } from '../../components/Touchable';
+import { useSelectedDate, useTimezoneLabel, useToday } from '../../hooks/useClubClock';
+import type { StackScreenProps } from '../../navigation/routes';
+import { spacing } from '../../theme';
+import { formatDay, getClubDate } from '../../utils/clubTime';
+import { formatCount, joinDetails } from '../../utils/text';
+import { Screen } from '../common/Screen';
+import { type ScreenQuery, useScreenQuery } from '../common/screenQueries';
+import { NewTourSheet } from './form/NewTourSheet';
+import { PendingTourList } from './PendingTourList';
+import { type DayFilter, filterTours, type TourFilter } from './selection';
+import { useTourSheet } from './sheet/TourSheet';
+import { TourFilters } from './TourFilters';
+import { TourList } from './TourList';
+
+const EMPTY_TITLES: Record<DayFilter, string> = {
+  all: 'No tours scheduled',
+  mine: 'None of these tours are yours',
+  unassigned: 'Every tour has someone assigned',
+};
+
+function EmptyDay({ filter, onAdd }: { filter: DayFilter; onAdd?: () => void }): ReactNode {
+  const canAdd = filter === 'all' && onAdd;
+  return (
+    <EmptyState
+      icon="walk"
+      title={EMPTY_TITLES[filter]}
+      detail={canAdd ? 'Book a tour or add a walk-in.' : undefined}
+    >
+      {canAdd && <Button compact icon="plus" label="Add a tour" onPress={onAdd} />}
+    </EmptyState>
+  );
+}
+
+/** Makes pull to refresh reload a query that is shown outside the list. */
+function RefreshedQuery({ query }: { query: ScreenQuery }): ReactNode {
+  useScreenQuery(query);
   return null;
 }
+
+export function ToursScreen({ navigation, route }: StackScreenProps<'Tours'>): ReactNode {
+  const { user, club, hasPermission } = useStaff();
+  const today = useToday();
+  const timezoneLabel = useTimezoneLabel();
+  const [date, setDate] = useSelectedDate(route.params?.date);
+  const [filter, setFilter] = useState<TourFilter>(
+    route.params?.showFollowUps ? 'followUps' : 'all',
+  );
+  const [isAdding, setIsAdding] = useState(false);
+  const tours = useTours(date);
+  const counts = usePendingTourCounts(today);
+  const { openTour, tourSheet } = useTourSheet();
+
+  const unresolvedCount = counts.data?.unresolvedCount ?? 0;
+  const startAdding = hasPermission('tours.manage') ? () => setIsAdding(true) : undefined;
+  const selectDate = (newDate: string): void => {
+    setDate(newDate);
+    if (filter === 'followUps') setFilter('all');
+  };
+  const showNewTour = (tour: Tour): void => {
+    setIsAdding(false);
+    setDate(getClubDate(tour.startsAt, club.timezone));
+    setFilter('all');
+  };
+
+  const header = (
+    <>
+      <ScreenHeader
+        title="Tours"
+        subtitle={joinDetails(formatDay(date, today), club.name, timezoneLabel)}
+        onBack={navigation.goBack}
+      >
+        <IconButton
+          icon="magnify"
+          label="Find a prospect"
+          onPress={() => navigation.navigate('TourSearch')}
+        />
+        {user.role !== 'staff' && (
+          <IconButton
+            icon="chart-box-outline"
+            label="Tour results"
+            onPress={() => navigation.navigate('TourResults')}
+          />
+        )}
+        {startAdding && (
+          <IconButton variant="primary" icon="plus" label="New tour" onPress={startAdding} />
+        )}
+      </ScreenHeader>
+      <DateStrip date={date} today={today} onSelect={selectDate} />
+      <TourFilters
+        filter={filter}
+        tours={tours.data}
+        followUpCount={counts.data?.followUpCount}
+        onChange={setFilter}
+        onShowToday={date === today ? undefined : () => selectDate(today)}
+      />
+    </>
+  );
+  const unresolvedNotice =
+    unresolvedCount > 0 ? (
+      <Touchable onPress={() => navigation.navigate('UnresolvedTours')} style={styles.notice}>
+        <Notice
+          tone="warning"
+          icon="calendar-alert"
+          title={`${formatCount(unresolvedCount, 'earlier tour')} still open`}
+          detail="Tap to record what happened."
+        />
+      </Touchable>
+    ) : null;
+
+  return (
+    <Screen header={header}>
+      <RefreshedQuery query={counts} />
+      {filter === 'followUps' ? (
+        <PendingTourList list="follow-ups" onOpen={openTour} />
+      ) : (
+        <TourList
+          key={`${date} ${filter}`}
+          query={tours}
+          subject="the tours"
+          filter={(dayTours) => filterTours(dayTours, filter, user.id)}
+          header={unresolvedNotice}
+          empty={<EmptyDay filter={tours.data?.length ? filter : 'all'} onAdd={startAdding} />}
+          onOpen={openTour}
+        />
+      )}
+      {tourSheet}
+      {isAdding && (
+        <NewTourSheet date={date} onCreated={showNewTour} onClose={() => setIsAdding(false)} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ notice: { marginBottom: spacing.sm } });

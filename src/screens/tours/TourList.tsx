@@ -1,0 +1,59 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Tour } from '../../api/tours';
+import { QueryList } from '../common/QueryList';
+import type { ScreenQuery } from '../common/screenQueries';
+import type { OpenTour } from './sheet/TourSheet';
+import { TourCard } from './TourCard';
+import { useTouchHold } from './useTouchHold';
+
+interface TourListProps {
+  query: ScreenQuery<Tour[]>;
+  subject: string;
+  filter?: (tours: Tour[]) => Tour[];
+  /** For a list that spans dates. */
+  showDates?: boolean;
+  header?: ReactElement | null;
+  empty: ReactNode;
+  onOpen: OpenTour;
+}
+
+/** Keeps the rows of `heldTours` in their order with their latest content, plus any next page. */
+function keepPositions(heldTours: Tour[], tours: Tour[]): Tour[] {
+  const toursById = new Map(tours.map((tour) => [tour.id, tour]));
+  const heldIds = new Set(heldTours.map(({ id }) => id));
+  return [
+    ...heldTours.map((tour) => toursById.get(tour.id) ?? tour),
+    ...tours.slice(heldTours.length).filter(({ id }) => !heldIds.has(id)),
+  ];
+}
+
+/** No row is inserted, removed or reordered while a finger is on the list. */
+export function TourList({
+  query,
+  subject,
+  filter = (tours) => tours,
+  showDates = false,
+  header,
+  empty,
+  onOpen,
+}: TourListProps): ReactNode {
+  const tours = filter(query.data ?? []);
+  const { heldValue, touchProps } = useTouchHold({ tours, header });
+  return (
+    <View style={styles.container} {...touchProps}>
+      <QueryList
+        query={query}
+        subject={subject}
+        getItems={() => (heldValue ? keepPositions(heldValue.tours, tours) : tours)}
+        keyExtractor={(tour) => tour.id}
+        ListHeaderComponent={heldValue ? heldValue.header : header}
+        renderItem={({ item }) => <TourCard tour={item} showDate={showDates} onOpen={onOpen} />}
+        empty={empty}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ container: { flex: 1 } });

@@ -1,0 +1,69 @@
+import { type ReactNode, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { useStaff } from '../../api/staffContext';
+import { MIN_SEARCH_LENGTH, useTourSearch } from '../../api/tours';
+import { EmptyState } from '../../components/EmptyState';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { SearchField } from '../../components/SearchField';
+import { useTimezoneLabel } from '../../hooks/useClubClock';
+import type { StackScreenProps } from '../../navigation/routes';
+import { joinDetails } from '../../utils/text';
+import { Screen } from '../common/Screen';
+import { type OpenTour, useTourSheet } from './sheet/TourSheet';
+import { TourList } from './TourList';
+
+function SearchResults({ text, onOpen }: { text: string; onOpen: OpenTour }): ReactNode {
+  return (
+    <TourList
+      showDates
+      query={useTourSearch(text)}
+      subject="the search results"
+      onOpen={onOpen}
+      empty={
+        <EmptyState
+          icon="account-search-outline"
+          title="No prospects match"
+          detail="Check the spelling, or try the last digits of their phone number."
+        />
+      }
+    />
+  );
+}
+
+export function TourSearchScreen({ navigation }: StackScreenProps<'TourSearch'>): ReactNode {
+  const { club } = useStaff();
+  const subtitle = joinDetails(club.name, useTimezoneLabel());
+  const [text, setText] = useState('');
+  const { openTour, tourSheet } = useTourSheet();
+  const openResult: OpenTour = (tour, step) => {
+    Keyboard.dismiss();
+    openTour(tour, step);
+  };
+  return (
+    <Screen
+      header={
+        <>
+          <ScreenHeader title="Find a prospect" subtitle={subtitle} onBack={navigation.goBack} />
+          <SearchField
+            autoFocus
+            label="Search prospects"
+            placeholder="Name or phone"
+            onSearch={setText}
+          />
+        </>
+      }
+    >
+      {[...text].length >= MIN_SEARCH_LENGTH ? (
+        <SearchResults key={text} text={text} onOpen={openResult} />
+      ) : (
+        <EmptyState
+          icon="magnify"
+          title="Search every date"
+          detail="Type at least 2 letters of a name or digits of a phone number."
+        />
+      )}
+      {tourSheet}
+    </Screen>
+  );
+}

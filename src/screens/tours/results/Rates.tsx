@@ -1,0 +1,114 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { TourRate, TourTotals } from '../../../api/tours';
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { spacing } from '../../../theme';
+
+function formatPercentage({ numerator, denominator }: TourRate): string {
+  return denominator > 0 ? `${Math.round((numerator / denominator) * 100)}%` : '–';
+}
+
+function formatFraction({ numerator, denominator }: TourRate): string {
+  return `${numerator} of ${denominator}`;
+}
+
+function RateCard({
+  label,
+  rate,
+  unit,
+}: {
+  label: string;
+  rate: TourRate;
+  unit: string;
+}): ReactNode {
+  return (
+    <Card accessible style={styles.grow}>
+      <AppText variant="detail" color="secondary">
+        {label}
+      </AppText>
+      <AppText variant="title">{formatPercentage(rate)}</AppText>
+      <AppText variant="caption" color="tertiary">
+        {formatFraction(rate)} {unit}
+      </AppText>
+    </Card>
+  );
+}
+
+export function RateCards({ totals }: { totals: TourTotals }): ReactNode {
+  return (
+    <View style={styles.cards}>
+      <RateCard label="Showed up" rate={totals.showRate} unit="booked" />
+      <RateCard label="Joined" rate={totals.joinRate} unit="completed" />
+    </View>
+  );
+}
+
+export function RateSection({
+  title,
+  children,
+}: {
+  title: string;
+  children: ReactNode;
+}): ReactNode {
+  return (
+    <View>
+      <SectionHeader title={title} />
+      {children}
+    </View>
+  );
+}
+
+interface RateRowProps {
+  name: string;
+  totals: TourTotals;
+  leading: ReactNode;
+}
+
+export function RateRow({
+  name,
+  totals: { showRate, joinRate },
+  leading,
+}: RateRowProps): ReactNode {
+  return (
+    <View accessible style={styles.row}>
+      {leading}
+      <View style={styles.grow}>
+        <AppText weight="semibold" numberOfLines={2}>
+          {name}
+        </AppText>
+        <View style={styles.line}>
+          <AppText variant="detail" color="secondary" style={styles.grow}>
+            {formatFraction(joinRate)} joined
+          </AppText>
+          <AppText weight="semibold" tabular>
+            {formatPercentage(joinRate)}
+          </AppText>
+        </View>
+        <View style={styles.line}>
+          <AppText variant="detail" color="secondary" style={styles.grow}>
+            {formatFraction(showRate)} showed up
+          </AppText>
+          <AppText variant="detail" color="secondary" tabular>
+            {formatPercentage(showRate)}
+          </AppText>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: { flexDirection: 'row', gap: spacing.sm },
+  grow: { flex: 1 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg - 2,
+    paddingVertical: spacing.md - 2,
+  },
+  line: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+});

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+
+import { useTourAssignees } from '../../../api/tours';
+import { Avatar } from '../../../components/Avatar';
+import { IconTile } from '../../../components/IconTile';
+import { OptionRow } from '../../../components/OptionRow';
+import { QueryState } from '../../common/QueryState';
+import { useTourChanges } from '../useTourChanges';
+import { StepHeader } from './StepHeader';
+import type { StepProps } from './steps';
+
+export function AssignStep({ tour, onBack, onDone }: StepProps): ReactNode {
+  const query = useTourAssignees();
+  const { saveChange } = useTourChanges(tour);
+
+  const assignTour = async (assignedStaffId: string | null): Promise<void> => {
+    if ((await saveChange({ assignedStaffId })) !== 'failed') onDone();
+  };
+
+  return (
+    <>
+      <StepHeader title="Assign to" subtitle={tour.prospectName} onBack={onBack} />
+      <QueryState compact query={query} subject="the team">
+        {(assignees) =>
+          assignees.map(({ id, name }) => (
+            <OptionRow
+              key={id}
+              title={name}
+              leading={<Avatar name={name} size={38} />}
+              selected={id === tour.assignedStaffId}
+              onPress={() => assignTour(id)}
+            />
+          ))
+        }
+      </QueryState>
+      <OptionRow
+        title="Unassigned"
+        leading={<IconTile icon="account-off-outline" tone="neutral" />}
+        selected={tour.assignedStaffId === null}
+        onPress={() => assignTour(null)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import { type ReactNode, useState } from 'react';
+
+import { Button } from '../../../components/Button';
+import { useTourChanges } from '../useTourChanges';
+import { isNoteTooLong, NoteField } from './NoteField';
+import { StepHeader } from './StepHeader';
+import type { StepProps } from './steps';
+
+export function NoteStep({ tour, onBack, onDone }: StepProps): ReactNode {
+  const [note, setNote] = useState('');
+  const { saveChange, isPending } = useTourChanges(tour);
+  const hasNote = note.trim() !== '';
+
+  const saveNote = async (): Promise<void> => {
+    if ((await saveChange({ note: note.trim() })) !== 'failed') onDone();
+  };
+
+  return (
+    <>
+      <StepHeader
+        title="Add note"
+        subtitle={tour.prospectName}
+        hasDraft={hasNote}
+        onBack={onBack}
+      />
+      <NoteField autoFocus hideLabel label="Note" value={note} onChangeText={setNote} />
+      <Button
+        label="Save note"
+        disabled={!hasNote || isNoteTooLong(note)}
+        loading={isPending}
+        onPress={saveNote}
+      />
+    </>
+  );
+}
