@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { useStaff } from '../../api/staffContext';
+import { DateStrip } from '../../components/DateStrip';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { useTimezoneLabel, useToday } from '../../hooks/useClubClock';
+import type { TabNavigation } from '../../navigation/routes';
+import { formatDate } from '../../utils/clubTime';
+import { joinDetails } from '../../utils/text';
+import { DayPicker } from './DayPicker';
+
+interface DayTabHeaderProps {
+  title: 'Schedule' | 'Bookings';
+  date: string;
+  /** Shown between the title and the date strip. */
+  children?: ReactNode;
+}
+
+/** The title and date controls of a tab that keeps its date in its route's `date` parameter. */
+export function DayTabHeader({ title, date, children }: DayTabHeaderProps): ReactNode {
+  const navigation = useNavigation<TabNavigation<typeof title>>();
+  const { club } = useStaff();
+  const today = useToday();
+  const isThisYear = formatDate(date, 'yyyy') === formatDate(today, 'yyyy');
+  const dateLabel = formatDate(date, isThisYear ? 'EEEE, MMMM d' : 'EEE, MMM d, yyyy');
+  const selectDate = (newDate: string): void =>
+    navigation.setParams({ date: newDate === today ? undefined : newDate });
+  return (
+    <>
+      <ScreenHeader title={title} subtitle={joinDetails(dateLabel, club.name, useTimezoneLabel())}>
+        <DayPicker date={date} onSelect={selectDate} />
+      </ScreenHeader>
+      {children}
+      <DateStrip date={date} today={today} onSelect={selectDate} />
+    </>
+  );
+}
