@@ -26,7 +26,7 @@
     {{ forms.input(form, "username", "Username", hint="An administrator account on the controller.", autocomplete="off", autocapitalize="none") }}
     {{ forms.input(form, "password", "Password", type="password", hint="Leave empty to keep the saved password." if controller else "Stored encrypted and never shown again.", autocomplete="new-password") }}
   </div>
-  {{ forms.textarea(form, "certificate_pem", "Certificate (optional)", hint="Paste the controller’s own certificate, unless the server already trusts its issuer.", rows=5, spellcheck="false", placeholder="-----BEGIN CERTIFICATE-----") }}
+  {{ forms.textarea(form, "certificate_pem", "Certificate (optional)", hint="Paste the controller’s own certificate in PEM form, unless the server already trusts its issuer.", rows=5, spellcheck="false") }}
   <div class="actions">
     <button class="button primary">{{ "Save controller" if controller else "Save and connect" }}</button>
     <a class="button quiet" href="/admin/doors">Cancel</a>

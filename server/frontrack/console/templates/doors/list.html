@@ -44,7 +44,7 @@
         <tr>
           <td>
             <a class="row-link" href="/admin/doors/{{ door.id }}">{{ door.name }}</a>
-            {% if not door.online %}<p class="detail">Offline since {{ ui.timestamp(door.offline_since) }}</p>{% endif %}
+            {% if not door.online %}<p class="detail">Last online: {{ ui.timestamp(door.offline_since) }}</p>{% endif %}
           </td>
           <td data-label="Status">{{ door_ui.status_badge(door) }}</td>
           <td data-label="Mode">{{ door_ui.mode_badge(door) }}</td>
