@@ -8,13 +8,17 @@ from sqlalchemy import (
     Computed,
     ForeignKey,
     Index,
+    Integer,
     Text,
     UniqueConstraint,
     func,
 )
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from frontrack.core.database import Entity
+
+SEARCH_TEXT_EXPRESSION = "build_search_text(first_name, last_name, member_number, phone)"
 
 
 class MemberStatus(StrEnum):
@@ -41,14 +45,13 @@ class Member(Entity):
         UniqueConstraint("home_club_id", "member_number"),
         CheckConstraint("balance_due_cents >= 0", name="balance_not_negative"),
         Index(None, "phone_key"),
-        # Search reads the B-trees in name order for common terms, and the trigrams for rare ones.
         Index(None, "home_club_id", "search_text", "id"),
-        Index(None, "search_text", "id", "home_club_id"),
+        # Every search scans the pending list, so its limit (in kB) is small.
         Index(
-            "members_search_trigram_idx",
-            "search_text",
+            None,
+            "search_keys",
             postgresql_using="gin",
-            postgresql_ops={"search_text": "gin_trgm_ops"},
+            postgresql_with={"gin_pending_list_limit": 256},
         ),
     )
 
@@ -64,8 +67,12 @@ class Member(Entity):
     join_date: Mapped[date | None]
     balance_due_cents: Mapped[int] = mapped_column(BigInteger, default=0)
     search_text: Mapped[str] = mapped_column(
-        Text(collation="C"),
-        Computed("build_search_text(first_name, last_name, member_number, phone)", persisted=True),
+        Text(collation="C"), Computed(SEARCH_TEXT_EXPRESSION, persisted=True)
+    )
+    search_keys: Mapped[list[int]] = mapped_column(
+        ARRAY(Integer),
+        Computed(f"get_search_keys(home_club_id, ARRAY[{SEARCH_TEXT_EXPRESSION}])", persisted=True),
+        deferred=True,
     )
 
     plan: Mapped[Plan | None] = relationship(lazy="raise")

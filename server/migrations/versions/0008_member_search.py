@@ -1,4 +1,4 @@
-"""Add the search text of members and its indexes."""
+"""Add the search columns of members and their indexes."""
 
 import sqlalchemy as sa
 from alembic import op
@@ -33,27 +33,38 @@ def create_functions() -> None:
             || ' ' || regexp_replace(phone, '[^0-9]', '', 'g') || ' '
         """
     )
+    op.execute(
+        """
+        -- One key for each pair of adjacent characters, a word's leading space included.
+        -- The club is part of the key, so a search reads no index entry of another club.
+        CREATE FUNCTION get_search_keys(club_id uuid, texts text[]) RETURNS integer[]
+        LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE AS $$
+        BEGIN
+            RETURN ARRAY(
+                SELECT hashtext(club_id || substr(value, start, 2))
+                FROM unnest(texts) AS value, generate_series(1, length(value) - 1) AS start
+                WHERE substr(value, start + 1, 1) <> ' '
+            );
+        END $$
+        """
+    )
 
 
 def upgrade() -> None:
     create_functions()
-    op.add_column(
-        "members",
-        sa.Column(
-            "search_text",
-            sa.Text(collation="C"),
-            sa.Computed(
-                "build_search_text(first_name, last_name, member_number, phone)", persisted=True
-            ),
-            nullable=False,
-        ),
-    )
+    search_text = "build_search_text(first_name, last_name, member_number, phone)"
+    search_keys = f"get_search_keys(home_club_id, ARRAY[{search_text}])"
+    for name, column_type, expression in (
+        ("search_text", sa.Text(collation="C"), search_text),
+        ("search_keys", sa.ARRAY(sa.Integer()), search_keys),
+    ):
+        computed = sa.Computed(expression, persisted=True)
+        op.add_column("members", sa.Column(name, column_type, computed, nullable=False))
     op.create_index(None, "members", ["home_club_id", "search_text", "id"])
-    op.create_index(None, "members", ["search_text", "id", "home_club_id"])
     op.create_index(
-        "members_search_trigram_idx",
+        None,
         "members",
-        ["search_text"],
+        ["search_keys"],
         postgresql_using="gin",
-        postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 256},
     )

@@ -34,8 +34,8 @@ async def members(factory, club):
 @pytest.mark.parametrize(
     ("member_index", "queries"),
     [
-        (0, ["jose", "DÍ", "diaz jose", "ia", "Díaz, José", "jose\u0301"]),
-        (1, ["O\u2019Br", "obrien", "o'brien", "rie"]),
+        (0, ["jose", "DÍ", "diaz jose", "ia", "Díaz, José", "jose\u0301", "j d", "e diaz"]),
+        (1, ["O\u2019Br", "obrien", "o'brien", "O'", "rie"]),
         (2, ["soren", "holm-strauss", "strauß", "ør"]),
         (0, ["(312) 555-0142", "5550142", "+13125550142", "jose 555 0142"]),
         (1, ["+1 773 867 5309", "773.867"]),
@@ -81,6 +81,25 @@ async def test_pages_cover_every_rank_once(staff_client, factory, club):
     assert [item["name"] for item in items] == expected
     assert len({item["id"] for item in items}) == len(expected)
     assert params["cursor"] is None
+
+
+async def test_results_of_several_clubs_are_merged(create_client, factory, club, other_club):
+    await create_named_members(factory, club, ["Ann Young", "Joanna Cole"])
+    await create_named_members(factory, other_club, ["Ann Bell", "Anna Bell"])
+    client = await create_client(await factory.create_user(clubs=[club, other_club]))
+
+    assert await search_names(client, "ann") == [
+        "Ann Bell",
+        "Ann Young",
+        "Anna Bell",
+        "Joanna Cole",
+    ]
+
+
+async def test_search_follows_a_change_of_club(staff_client, factory, club, other_club):
+    await factory.update(await factory.create_member(other_club), home_club_id=club.id)
+
+    assert await search_names(staff_client, "webb") == ["Marcus Webb"]
 
 
 async def test_members_of_other_clubs_are_not_found(staff_client, factory, other_club):
