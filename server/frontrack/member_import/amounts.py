@@ -13,12 +13,14 @@ NEGATIVE_MEANINGS = {
 
 MAX_AMOUNT = 1_000_000
 CURRENCY = re.compile(r"[A-Z]{0,2}\$|[€£¥₹]|(?<![A-Za-z])([A-Z]{3}|kr\.?|zł)(?![A-Za-z])")
+# A dash is zero in the accounting format. "N/A" and "NaN" mean unknown, so they are errors.
+ZERO_SPELLING = re.compile(r"[-–—]+|null|none", re.IGNORECASE)
 NEGATIVE_AMOUNT = re.compile(r"[-−–](.+)|(.+)-|\((.+)\)")
 # The whole part is plain, or in groups of three (two, in the Indian style) with one separator.
 NUMBER_TEMPLATE = (
     r"\+?(?=.*\d)"
     r"(?P<whole>\d*|[1-9]\d{{0,2}}(?P<separator>[{group} '’])(\d{{2,3}}(?P=separator))*\d{{3}})"
-    r"([{decimal}](?P<fraction>\d*))?"
+    r"([{decimal}](?P<fraction>\d*))?(?P<exponent>[eE][-+]\d\d)?"
 )
 NUMBER_PATTERNS = {
     "point": re.compile(NUMBER_TEMPLATE.format(group=",", decimal=".")),
@@ -29,7 +31,7 @@ NUMBER_PATTERNS = {
 def parse_amount(text: str, decimal_mark: str) -> Decimal:
     """`decimal_mark` is a key of DECIMAL_MARKS."""
     number = CURRENCY.sub("", text, count=1).strip()
-    if number == "-":  # Zero in the accounting format of spreadsheets.
+    if not text or ZERO_SPELLING.fullmatch(number):
         return Decimal(0)
     if negative_match := NEGATIVE_AMOUNT.fullmatch(number):
         number = "".join(negative_match.groups("")).strip()
@@ -37,7 +39,7 @@ def parse_amount(text: str, decimal_mark: str) -> Decimal:
     if match is None:
         raise CellError("isn’t an amount, or doesn’t use the decimal mark of the other amounts.")
     whole_digits = re.sub(r"\D", "", match["whole"])
-    amount = Decimal(f"0{whole_digits}.{match['fraction'] or 0}")
+    amount = Decimal(f"0{whole_digits}.{match['fraction'] or 0}{match['exponent'] or ''}")
     return -amount if negative_match else amount
 
 

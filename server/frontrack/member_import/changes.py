@@ -54,6 +54,11 @@ def fold_name(values: MemberValues) -> str:
     return re.sub(r"\W", "", anyascii(get_full_name(values)).lower())
 
 
+def fold_plan_name(name: str) -> str:
+    """Ignore case, accents, and the typographic forms of dashes and apostrophes."""
+    return anyascii(name).lower()
+
+
 def format_value(import_field: ImportField, value: Any) -> str:
     if import_field is ImportField.BALANCE:
         return f"{Decimal(value) / 100:,.2f}"
@@ -77,7 +82,7 @@ class MemberMatcher:
         self.report = parser.report
         self.mapping = parser.options.mapping
         self.members = members
-        self.plan_names = {"": ""} | {name.lower(): name for name in plan_names}
+        self.plan_names = {"": ""} | {fold_plan_name(name): name for name in plan_names}
         self.change_set = ChangeSet()
 
     def compute_changes(self) -> ChangeSet:
@@ -123,7 +128,9 @@ class MemberMatcher:
         number = quote_value(row.values[ImportField.MEMBER_NUMBER])
         name = fold_name(NEW_MEMBER_DEFAULTS | row.values)
         if not has_whole_name(self.mapping):
-            message = f"No member has the number {number}, and a new member needs a whole name."
+            message = (
+                f"{number} is a new member, which needs a full name, or a first and last name."
+            )
         elif similar_member and fold_name(similar_member) == name:
             stored_number = quote_value(similar_member[ImportField.MEMBER_NUMBER])
             message = f"This member’s number is {stored_number}, not {number}. Check the zeros."
@@ -173,10 +180,10 @@ class MemberMatcher:
         """Give the row's plan its stored spelling, or report it as new."""
         if (name := row.values.get(ImportField.PLAN)) is None:
             return
-        if name.lower() not in self.plan_names:
-            self.plan_names[name.lower()] = name
+        if (key := fold_plan_name(name)) not in self.plan_names:
+            self.plan_names[key] = name
             self.report.new_plan_names.append(name)
-        row.values[ImportField.PLAN] = self.plan_names[name.lower()]
+        row.values[ImportField.PLAN] = self.plan_names[key]
 
     def add_new_member(self, row: MemberRow) -> None:
         self.resolve_plan(row)

@@ -27,6 +27,7 @@ STATUS_CHOICES = {
     **{str(status): status.replace("_", " ").capitalize() for status in MemberStatus},
     cells.SKIPPED_STATUS: "Not a member: skip the row",
 }
+ALPHANUMERIC = re.compile(r"[^\W_]")
 TOTAL_LABEL = re.compile(r"(grand |sub)?totals?( \w+)?:?( [\d,.]+)?", re.IGNORECASE)
 TEXT_PARSERS: dict[ImportField, Callable[[str], str]] = {
     ImportField.MEMBER_NUMBER: allow_placeholder(cells.parse_member_number, ""),
@@ -80,16 +81,16 @@ class RowParser:
 
     def add_rows(self, source_rows: Iterable[SourceRow]) -> None:
         for line, row_cells in source_rows:
-            if is_total_row(row_cells):
+            values = {
+                import_field: clean_cell(row_cells[index]) if index < len(row_cells) else ""
+                for import_field, index in self.options.mapping.items()
+            }
+            if is_total_row(row_cells) or not any(map(ALPHANUMERIC.search, values.values())):
                 self.report.counts.skipped += 1
             elif any(map(str.strip, row_cells[len(self.columns) :])):
                 message = "This row has more cells than the header. Check its separators."
                 self.report.errors.append(RowError(line, self.columns[-1].label, message))
             else:
-                values = {
-                    import_field: clean_cell(row_cells[index]) if index < len(row_cells) else ""
-                    for import_field, index in self.options.mapping.items()
-                }
                 self.rows.append(MemberRow(line, values))
 
     def parse_rows(self) -> None:
@@ -243,4 +244,4 @@ class RowParser:
             amount = amounts.parse_amount(text, decimal_mark)
             return amounts.convert_to_cents_due(amount, negative_meaning)
 
-        self.parse_column(ImportField.BALANCE, cache(allow_placeholder(parse_cents, 0)))
+        self.parse_column(ImportField.BALANCE, cache(parse_cents))

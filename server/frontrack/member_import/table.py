@@ -1,6 +1,7 @@
 """Opens a CSV or .xlsx file, and finds its header."""
 
 import csv
+import math
 import re
 import unicodedata
 from collections.abc import Iterator
@@ -119,7 +120,9 @@ def split_head(rows: Iterator[SourceRow]) -> tuple[list[SourceRow], Iterator[Sou
 
 
 def open_csv(content: bytes) -> Table:
-    decoded = from_bytes(content, cp_isolation=["utf_8", "utf_16", "cp1252"]).best()
+    matches = from_bytes(content, cp_isolation=["utf_8", "utf_16", "cp1252"], threshold=math.inf)
+    # best() rates prose, and reads the "€" of a valid UTF-8 table as three Windows-1252 letters.
+    decoded = max(matches, key=lambda match: match.multi_byte_usage, default=None)
     if decoded is None or "\0" in (text := str(decoded)):
         raise UnreadableFileError
     delimiter = max(DELIMITERS, key=lambda candidate: score_delimiter(text, candidate))

@@ -31,6 +31,8 @@ EQUIVALENT_FILES = {
     "titles": f"sep=,\nMembers, by name\nStatus:,All\n\n{CANONICAL_TEXT}",
     "repeated header": CANONICAL_TEXT.replace("00125", f"{HEADER_LINE}\n00125"),
     "total row": CANONICAL_TEXT + "Total,,,,,,,,1254.50\n",
+    "ruled line": CANONICAL_TEXT.replace("00123", "-----,-----,=====\n00123"),
+    "accounting zero": CANONICAL_TEXT.replace(",0.00", ",$ -"),
     "decomposed accents": CANONICAL_TEXT.replace("é", "e\u0301"),
     "numbers as formulas": CANONICAL_TEXT.replace("00123", '="00123"'),
     "placeholders": CANONICAL_TEXT.replace("Chen,,", "Chen,N/A,"),
@@ -60,6 +62,13 @@ async def test_workbook_with_typed_cells_gives_the_canonical_members(factory, cl
     await import_content(factory, club, save_workbook(source))
 
     assert await list_members(factory) == CANONICAL_MEMBERS
+
+
+@pytest.mark.parametrize("encoding", ["utf-8", "utf-8-sig", "utf-16", "cp1252"])
+def test_short_file_with_symbols_is_decoded(encoding):
+    content = "First,Last,Balance\nJosé,Peña,€20\n".encode(encoding)
+
+    assert list(open_table(content).rows) == [(2, ["José", "Peña", "€20"])]
 
 
 def build_archive(entries):

@@ -41,7 +41,7 @@ async def test_date_spellings(factory, club, values):
 @pytest.mark.parametrize(
     "values",
     [
-        ["1234.5", "$1,234.50", "USD 1234.50", "1 234.50", "1'234.50", "+1234.500"],
+        ["1234.5", "$1,234.50", "USD 1234.50", "1 234.50", "1'234.50", "1.2345E+03"],
         ["1234,50", "1.234,50 €", "1\u202f234,5", "EUR1234,50"],
     ],
 )
@@ -131,6 +131,7 @@ async def test_questions_and_errors_are_reported_together(factory, club):
         ("Joined", ["1/1/" + "9" * 5000], "isn’t a date"),
         ("Balance", ["0.001"], "two decimal places"),
         ("Balance", ["1,23,4"], "isn’t an amount"),
+        ("Balance", ["NaN"], "isn’t an amount"),
         ("Balance", ["TBD"], "isn’t an amount"),
         ("Balance", ["9" * 30], "more than 1,000,000"),
         ("Email", ["Yes"], "isn’t an email address"),

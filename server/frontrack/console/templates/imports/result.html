@@ -15,7 +15,7 @@
   {% endfor %}
 </div>
 {% if summary.counts.skipped %}
-<p class="detail">Leads, prospects, visitors and rows of totals are skipped.</p>
+<p class="detail">Skipped rows are leads, prospects, visitors, totals, and rows with nothing to import.</p>
 {% endif %}
 {% if summary.kept_account_count %}
 {{ ui.alert("The file has another status or balance for " ~ parts.count(summary.kept_account_count, "existing member") ~ ". Frontrack’s values are kept."
