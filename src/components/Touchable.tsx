@@ -9,14 +9,20 @@ import {
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
+  /** Pass null for a control that draws its own pressed feedback. */
+  pressedStyle?: StyleProp<ViewStyle>;
 }
 
 /** A Pressable with the button role and pressed feedback. */
-export function Touchable({ style, ...pressableProps }: TouchableProps): ReactNode {
+export function Touchable({
+  style,
+  pressedStyle = styles.pressed,
+  ...pressableProps
+}: TouchableProps): ReactNode {
   return (
     <Pressable
       role="button"
-      style={({ pressed }) => [style, pressed && styles.pressed]}
+      style={({ pressed }) => [style, pressed && pressedStyle]}
       {...pressableProps}
     />
   );
