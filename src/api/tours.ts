@@ -10,6 +10,7 @@ import {
 import { sendRequest } from './client';
 import { convertToApiError } from './errors';
 import { queryClient } from './queryClient';
+import { replaceCachedRow } from './replaceCachedRow';
 import { useStaff } from './staffContext';
 import type { Schemas } from './types';
 import { useWrite, type Write } from './useWrite';
@@ -179,11 +180,7 @@ export function useCreateTour(): Write<NewTour, TourDetail> {
 function cacheTour(detail: TourDetail): void {
   const { history, undoableChange, ...tour } = detail;
   queryClient.setQueriesData({ queryKey: getKey(tour.clubId, 'detail', tour.id) }, detail);
-  queryClient.setQueriesData<Tour[]>({ queryKey: getKey(tour.clubId, 'day') }, (tours) =>
-    tours?.some(({ id }) => id === tour.id)
-      ? tours.map((row) => (row.id === tour.id ? tour : row))
-      : undefined,
-  );
+  replaceCachedRow(getKey(tour.clubId, 'day'), tour);
 }
 
 export interface TourWriteResult {

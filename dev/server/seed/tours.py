@@ -176,10 +176,10 @@ class DayBuilder:
         last_quarter = midnight + (get_now() - midnight) // QUARTER_HOUR * QUARTER_HOUR
         opening = self.get_instant(START_TIMES[0])
 
-        self.add_tour(opening, second, joined)
+        self.add_tour(opening, first, joined)
         if last_quarter >= opening + 2 * QUARTER_HOUR:
             self.complete_tour(TourOutcome.JOINED)
-        self.add_tour(opening + 2 * QUARTER_HOUR, second, no_show)
+        self.add_tour(opening + 2 * QUARTER_HOUR, first, no_show)
         if last_quarter >= opening + 4 * QUARTER_HOUR:
             self.change_status(TourStatus.NO_SHOW, 20)
 

@@ -49,11 +49,19 @@ export function TourList({
         getItems={() => (heldValue ? keepPositions(heldValue.tours, tours) : tours)}
         keyExtractor={(tour) => tour.id}
         ListHeaderComponent={heldValue ? heldValue.header : header}
-        renderItem={({ item }) => <TourCard tour={item} showDate={showDates} onOpen={onOpen} />}
+        renderItem={({ item }) => (
+          <View style={!tours.includes(item) && styles.removed}>
+            <TourCard tour={item} showDate={showDates} onOpen={onOpen} />
+          </View>
+        )}
         empty={empty}
       />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ container: { flex: 1 } });
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  // A held row that has left the list shows an outdated state, so it takes no tap.
+  removed: { opacity: 0.4, pointerEvents: 'none' },
+});

@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { useStaff } from '../../api/staffContext';
 import { type Tour, usePendingTourCounts, useTours } from '../../api/tours';
@@ -7,14 +6,11 @@ import { Button } from '../../components/Button';
 import { DateStrip } from '../../components/DateStrip';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
-import { Notice } from '../../components/Notice';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { Touchable } from '../../components/Touchable';
 import { useSelectedDate, useTimezoneLabel, useToday } from '../../hooks/useClubClock';
 import type { StackScreenProps } from '../../navigation/routes';
-import { spacing } from '../../theme';
 import { formatDay, getClubDate } from '../../utils/clubTime';
-import { formatCount, joinDetails } from '../../utils/text';
+import { joinDetails } from '../../utils/text';
 import { Screen } from '../common/Screen';
 import { type ScreenQuery, useScreenQuery } from '../common/screenQueries';
 import { NewTourSheet } from './form/NewTourSheet';
@@ -23,6 +19,7 @@ import { type DayFilter, filterTours, type TourFilter } from './selection';
 import { useTourSheet } from './sheet/TourSheet';
 import { TourFilters } from './TourFilters';
 import { TourList } from './TourList';
+import { UnresolvedBanner } from './UnresolvedBanner';
 
 const EMPTY_TITLES: Record<DayFilter, string> = {
   all: 'No tours scheduled',
@@ -78,7 +75,11 @@ export function ToursScreen({ navigation, route }: StackScreenProps<'Tours'>): R
     <>
       <ScreenHeader
         title="Tours"
-        subtitle={joinDetails(formatDay(date, today), club.name, timezoneLabel)}
+        subtitle={joinDetails(
+          filter === 'followUps' ? 'Follow-ups' : formatDay(date, today),
+          club.name,
+          timezoneLabel,
+        )}
         onBack={navigation.goBack}
       >
         <IconButton
@@ -107,16 +108,12 @@ export function ToursScreen({ navigation, route }: StackScreenProps<'Tours'>): R
       />
     </>
   );
-  const unresolvedNotice =
+  const unresolvedBanner =
     unresolvedCount > 0 ? (
-      <Touchable onPress={() => navigation.navigate('UnresolvedTours')} style={styles.notice}>
-        <Notice
-          tone="warning"
-          icon="calendar-alert"
-          title={`${formatCount(unresolvedCount, 'earlier tour')} still open`}
-          detail="Tap to record what happened."
-        />
-      </Touchable>
+      <UnresolvedBanner
+        count={unresolvedCount}
+        onPress={() => navigation.navigate('UnresolvedTours')}
+      />
     ) : null;
 
   return (
@@ -130,7 +127,7 @@ export function ToursScreen({ navigation, route }: StackScreenProps<'Tours'>): R
           query={tours}
           subject="the tours"
           filter={(dayTours) => filterTours(dayTours, filter, user.id)}
-          header={unresolvedNotice}
+          header={unresolvedBanner}
           empty={<EmptyDay filter={tours.data?.length ? filter : 'all'} onAdd={startAdding} />}
           onOpen={openTour}
         />
@@ -142,5 +139,3 @@ export function ToursScreen({ navigation, route }: StackScreenProps<'Tours'>): R
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ notice: { marginBottom: spacing.sm } });

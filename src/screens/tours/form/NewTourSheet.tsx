@@ -67,12 +67,10 @@ export function NewTourForm({
     );
     if (!result.ok) return;
     const { prospectName, startsAt } = result.data;
-    const start = `${formatInlineDay(draft.start.date, today)} at ${formatTime(startsAt, club.timezone)}`;
-    showSuccessToast({
-      title: isWalkIn
-        ? `${prospectName} added as a walk-in`
-        : `${prospectName} booked for ${start}`,
-    });
+    const day = formatInlineDay(draft.start.date, today);
+    const time = formatTime(startsAt, club.timezone);
+    const summary = isWalkIn ? 'added as a walk-in' : `booked for ${day} at ${time}`;
+    showSuccessToast({ title: `${prospectName} ${summary}` });
     onCreated(result.data);
   };
 
@@ -93,7 +91,7 @@ export function NewTourForm({
         onChange={setDraft}
         onSubmit={isWalkIn ? createTour : undefined}
       />
-      {(!isWalkIn || note !== '') && <NoteField value={note} onChangeText={setNote} />}
+      {(!isWalkIn || note !== '') && <NoteField compact value={note} onChangeText={setNote} />}
       <Button
         label={isWalkIn ? 'Add walk-in' : 'Book tour'}
         loading={create.isPending}

@@ -61,6 +61,30 @@ export function RateSection({
   );
 }
 
+function RateLine({
+  rate,
+  unit,
+  emphasized,
+}: {
+  rate: TourRate;
+  unit: string;
+  emphasized?: boolean;
+}): ReactNode {
+  return (
+    <View style={styles.line}>
+      <AppText variant="detail" color="secondary" style={styles.grow}>
+        {formatFraction(rate)} {unit}
+      </AppText>
+      <AppText
+        tabular
+        {...(emphasized ? { weight: 'semibold' } : { variant: 'detail', color: 'secondary' })}
+      >
+        {formatPercentage(rate)}
+      </AppText>
+    </View>
+  );
+}
+
 interface RateRowProps {
   name: string;
   totals: TourTotals;
@@ -79,22 +103,16 @@ export function RateRow({
         <AppText weight="semibold" numberOfLines={2}>
           {name}
         </AppText>
-        <View style={styles.line}>
-          <AppText variant="detail" color="secondary" style={styles.grow}>
-            {formatFraction(joinRate)} joined
+        {joinRate.denominator + showRate.denominator > 0 ? (
+          <>
+            <RateLine rate={joinRate} unit="joined" emphasized />
+            <RateLine rate={showRate} unit="showed up" />
+          </>
+        ) : (
+          <AppText variant="detail" color="tertiary">
+            No results yet
           </AppText>
-          <AppText weight="semibold" tabular>
-            {formatPercentage(joinRate)}
-          </AppText>
-        </View>
-        <View style={styles.line}>
-          <AppText variant="detail" color="secondary" style={styles.grow}>
-            {formatFraction(showRate)} showed up
-          </AppText>
-          <AppText variant="detail" color="secondary" tabular>
-            {formatPercentage(showRate)}
-          </AppText>
-        </View>
+        )}
       </View>
     </View>
   );

@@ -15,7 +15,7 @@ export function CancelStep({ tour, onBack, onDone }: StepProps): ReactNode {
     <ConfirmPrompt
       destructive
       title="Cancel this tour?"
-      detail={`${tour.prospectName} won’t be notified. The tour stays in the list as cancelled and doesn’t count as a no-show.`}
+      detail={`${tour.prospectName} won’t be notified. The tour stays in the list as cancelled, and isn’t counted in the results.`}
       confirmLabel="Cancel tour"
       cancelLabel="Keep tour"
       loading={isPending}

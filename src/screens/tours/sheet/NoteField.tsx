@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { TextField, type TextFieldProps } from '../../../components/TextField';
+import { sizes } from '../../../theme';
 
 const MAX_NOTE_LENGTH = 1000;
 const COUNTER_THRESHOLD = 800;
@@ -14,8 +16,14 @@ export function isNoteTooLong(note: string): boolean {
   return countCharacters(note) > MAX_NOTE_LENGTH;
 }
 
+interface NoteFieldProps extends Partial<TextFieldProps> {
+  value: string;
+  /** Starts one line high. */
+  compact?: boolean;
+}
+
 /** Has no `maxLength`, which would cut pasted text without a word. */
-export function NoteField(fieldProps: Partial<TextFieldProps> & { value: string }): ReactNode {
+export function NoteField({ compact, ...fieldProps }: NoteFieldProps): ReactNode {
   const count = countCharacters(fieldProps.value);
   return (
     <TextField
@@ -28,7 +36,10 @@ export function NoteField(fieldProps: Partial<TextFieldProps> & { value: string 
           ? `Shorten the note by ${count - MAX_NOTE_LENGTH} to fit 1,000 characters.`
           : null
       }
+      style={compact && styles.compact}
       {...fieldProps}
     />
   );
 }
+
+const styles = StyleSheet.create({ compact: { minHeight: sizes.control } });

@@ -86,7 +86,7 @@ export function OutcomeStep({ tour, onBack, onDone }: StepProps): ReactNode {
       {outcome === 'undecided' && (
         <FollowUpDatePicker date={followUpDate} today={today} onSelect={setFollowUpDate} />
       )}
-      <NoteField value={note} onChangeText={setNote} />
+      <NoteField compact value={note} onChangeText={setNote} />
       <Button
         label={isCompleted ? 'Save' : 'Complete tour'}
         disabled={isNoteTooLong(note) || (isCompleted && !outcome)}

@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { useStaff } from '../../../api/staffContext';
 import type { Tour, TourDetail as TourWithHistory } from '../../../api/tours';
+import { AppText } from '../../../components/AppText';
 import { Avatar } from '../../../components/Avatar';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { RowGroup } from '../../../components/Card';
 import { ValueRow } from '../../../components/ListRow';
-import { SheetHeader } from '../../../components/SheetHeader';
 import { useToday } from '../../../hooks/useClubClock';
 import { spacing } from '../../../theme';
 import { formatDay, formatDayAndTime } from '../../../utils/clubTime';
@@ -41,15 +41,23 @@ export function TourDetail({ tour, query, onOpenStep, onClose }: TourDetailProps
 
   return (
     <>
-      <SheetHeader
-        title={tour.prospectName}
-        subtitle={joinDetails(
-          formatDayAndTime(tour.startsAt, club.timezone, today),
-          tour.source && SOURCE_LABELS[tour.source],
-        )}
-        leading={<Avatar name={tour.prospectName} size={52} />}
-        trailing={<Badge {...STATUS_BADGES[tour.status]} />}
-      />
+      <View style={styles.header}>
+        <Avatar name={tour.prospectName} size={52} />
+        <View style={styles.headerText}>
+          <View style={styles.titleRow}>
+            <AppText variant="heading" role="heading" style={styles.name}>
+              {tour.prospectName}
+            </AppText>
+            <Badge {...STATUS_BADGES[tour.status]} />
+          </View>
+          <AppText variant="detail" color="secondary">
+            {joinDetails(
+              formatDayAndTime(tour.startsAt, club.timezone, today),
+              tour.source && SOURCE_LABELS[tour.source],
+            )}
+          </AppText>
+        </View>
+      </View>
       <View style={styles.shortcuts}>
         <Button
           {...shortcutProps}
@@ -116,6 +124,11 @@ export function TourDetail({ tour, query, onOpenStep, onClose }: TourDetailProps
 }
 
 const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  headerText: { flex: 1, gap: 2 },
+  // The badge moves below a long name, which would otherwise break inside its words.
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
+  name: { flexGrow: 1, maxWidth: '100%' },
   shortcuts: { flexDirection: 'row', gap: spacing.sm },
   shortcut: { flexGrow: 1, flexShrink: 1 },
 });
