@@ -20,6 +20,7 @@ import { colors, radius, spacing } from '../theme';
 import { ConfirmPrompt } from './ConfirmPrompt';
 import { registerOpenSheet } from './openSheets';
 import { IsInSheetContext } from './surface';
+import { hideToast } from './toast';
 import { Touchable } from './Touchable';
 
 const ANIMATION_CONFIG = { duration: 220 };
@@ -67,6 +68,8 @@ export function Sheet({ label, onClose, children }: SheetProps): ReactNode {
 
   useEffect(() => {
     modal.current?.present();
+    // An earlier toast would cover the sheet's main button.
+    hideToast();
     const unregister = registerOpenSheet();
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       latestRequestClose.current();

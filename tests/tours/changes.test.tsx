@@ -145,7 +145,7 @@ describe('completion', () => {
 
   test('a note over 1,000 characters is kept and not sent', async () => {
     typeInto('Note (optional)', 'x'.repeat(1003));
-    expect(screen.getByText(/Shorten the note by 3/)).toBeOnTheScreen();
+    expect(screen.getByText(/Remove 3 characters/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Complete tour' })).toBeDisabled();
   });
 });

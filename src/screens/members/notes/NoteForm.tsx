@@ -3,13 +3,10 @@ import { type ReactNode, useState } from 'react';
 import type { MemberNote, NoteValues } from '../../../api/memberNotes';
 import type { Write } from '../../../api/useWrite';
 import { Button } from '../../../components/Button';
+import { isNoteTooLong, NoteField } from '../../../components/NoteField';
 import { useDiscardGuard } from '../../../components/Sheet';
-import { TextField } from '../../../components/TextField';
 import { showSuccessToast } from '../../../components/toast';
-import { countCharacters, formatCount } from '../../../utils/text';
 import { CategoryPicker } from './CategoryPicker';
-
-const MAX_NOTE_LENGTH = 1000;
 
 interface NoteFormProps {
   initialValues: NoteValues;
@@ -21,8 +18,6 @@ export function NoteForm({ initialValues, write, onSaved }: NoteFormProps): Reac
   const [category, setCategory] = useState(initialValues.category);
   const [text, setText] = useState(initialValues.body);
   const body = text.trim();
-  const length = countCharacters(body);
-  const excessLength = length - MAX_NOTE_LENGTH;
   useDiscardGuard(body !== initialValues.body);
 
   const saveNote = async (): Promise<void> => {
@@ -35,22 +30,10 @@ export function NoteForm({ initialValues, write, onSaved }: NoteFormProps): Reac
   return (
     <>
       <CategoryPicker value={category} onChange={setCategory} />
-      <TextField
-        multiline
-        label="Note"
-        placeholder="What should your colleagues know?"
-        value={text}
-        onChangeText={setText}
-        hint={`${length} / 1,000`}
-        error={
-          excessLength > 0
-            ? `A note can have 1,000 characters. Remove ${formatCount(excessLength, 'character')}.`
-            : null
-        }
-      />
+      <NoteField value={text} onChangeText={setText} />
       <Button
         label="Save note"
-        disabled={length === 0 || excessLength > 0}
+        disabled={body === '' || isNoteTooLong(body)}
         loading={write.isPending}
         onPress={saveNote}
       />

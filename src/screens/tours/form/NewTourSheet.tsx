@@ -3,13 +3,13 @@ import { type ReactNode, useState } from 'react';
 import { useStaff } from '../../../api/staffContext';
 import { type Tour, useCreateTour } from '../../../api/tours';
 import { Button } from '../../../components/Button';
+import { isNoteTooLong, NoteField } from '../../../components/NoteField';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Sheet } from '../../../components/Sheet';
 import { showSuccessToast } from '../../../components/toast';
 import { useToday } from '../../../hooks/useClubClock';
 import { addDays, formatTime } from '../../../utils/clubTime';
 import { formatInlineDay } from '../labels';
-import { isNoteTooLong, NoteField } from '../sheet/NoteField';
 import { StepHeader } from '../sheet/StepHeader';
 import {
   convertToBooking,
@@ -91,7 +91,7 @@ export function NewTourForm({
         onChange={setDraft}
         onSubmit={isWalkIn ? createTour : undefined}
       />
-      {(!isWalkIn || note !== '') && <NoteField compact value={note} onChangeText={setNote} />}
+      {(!isWalkIn || note !== '') && <NoteField optional value={note} onChangeText={setNote} />}
       <Button
         label={isWalkIn ? 'Add walk-in' : 'Book tour'}
         loading={create.isPending}

@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
 
 import { Button } from '../../../components/Button';
+import { isNoteTooLong, NoteField } from '../../../components/NoteField';
 import { useTourChanges } from '../useTourChanges';
-import { isNoteTooLong, NoteField } from './NoteField';
 import { StepHeader } from './StepHeader';
 import type { StepProps } from './steps';
 
@@ -23,7 +23,7 @@ export function NoteStep({ tour, onBack, onDone }: StepProps): ReactNode {
         hasDraft={hasNote}
         onBack={onBack}
       />
-      <NoteField autoFocus hideLabel label="Note" value={note} onChangeText={setNote} />
+      <NoteField autoFocus hideLabel value={note} onChangeText={setNote} />
       <Button
         label="Save note"
         disabled={!hasNote || isNoteTooLong(note)}

@@ -6,6 +6,7 @@ import type { TourChange, TourOutcome } from '../../../api/tours';
 import { Button } from '../../../components/Button';
 import type { IconName } from '../../../components/Icon';
 import { IconTile } from '../../../components/IconTile';
+import { isNoteTooLong, NoteField } from '../../../components/NoteField';
 import { OptionRow } from '../../../components/OptionRow';
 import { showSuccessToast } from '../../../components/toast';
 import { useToday } from '../../../hooks/useClubClock';
@@ -15,7 +16,6 @@ import { joinDetails } from '../../../utils/text';
 import { describeFollowUp, OUTCOME_LABELS } from '../labels';
 import { useTourChanges } from '../useTourChanges';
 import { FollowUpDatePicker } from './FollowUpDatePicker';
-import { isNoteTooLong, NoteField } from './NoteField';
 import { StepHeader } from './StepHeader';
 import type { StepProps } from './steps';
 
@@ -86,7 +86,7 @@ export function OutcomeStep({ tour, onBack, onDone }: StepProps): ReactNode {
       {outcome === 'undecided' && (
         <FollowUpDatePicker date={followUpDate} today={today} onSelect={setFollowUpDate} />
       )}
-      <NoteField compact value={note} onChangeText={setNote} />
+      <NoteField optional value={note} onChangeText={setNote} />
       <Button
         label={isCompleted ? 'Save' : 'Complete tour'}
         disabled={isNoteTooLong(note) || (isCompleted && !outcome)}
