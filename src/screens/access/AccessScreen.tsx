@@ -56,9 +56,8 @@ function DoorsAndFeed({ historyLimitHours }: { historyLimitHours?: number | null
   const { club } = useStaff();
   const doors = useDoors();
   const [filter, setFilter] = useState<AccessEventFilter>({});
-  const { isScrolledAway, isTouching, listProps, measureFeedOffset, scrollToNewest } =
-    useFeedPosition<FeedItem>();
-  const feed = useAccessFeed(filter, isScrolledAway || isTouching);
+  const { isInUse, listProps, measureFeedOffset, scrollToNewest } = useFeedPosition<FeedItem>();
+  const feed = useAccessFeed(filter, isInUse);
   const items = useMemo(
     () => createFeedItems(feed.data ?? [], club.timezone),
     [feed.data, club.timezone],
@@ -103,10 +102,11 @@ function DoorsAndFeed({ historyLimitHours }: { historyLimitHours?: number | null
           <EmptyFeed onClearFilter={isFilterActive(filter) ? () => setFilter({}) : undefined} />
         }
         ListHeaderComponent={header}
+        ListHeaderComponentStyle={items.length === 0 && styles.headerAboveState}
         {...(footer && { ListFooterComponent: footer })}
         {...listProps}
       />
-      {isScrolledAway && feed.hasNewEvents && (
+      {feed.hasNewEvents && (
         <Button
           compact
           icon="arrow-up"
@@ -148,7 +148,8 @@ export function AccessScreen(): ReactNode {
 const styles = StyleSheet.create({
   body: { flex: 1 },
   doors: { paddingBottom: spacing.sm },
-  emptyFeed: { gap: spacing.md, paddingTop: spacing.sm },
+  headerAboveState: { paddingBottom: spacing.sm },
+  emptyFeed: { gap: spacing.md },
   newActivity: {
     position: 'absolute',
     top: spacing.sm,

@@ -14,13 +14,13 @@ interface EmptyContent {
 export const NO_DOORS: EmptyContent = {
   icon: 'door',
   title: 'No doors set up for this club',
-  detail: 'An administrator can connect them in the console.',
+  detail: 'An administrator can connect them.',
 };
 
 export const NO_EVENTS: EmptyContent = {
   icon: 'history',
   title: 'No recent door activity',
-  detail: 'Entries and unlocks show here as they happen.',
+  detail: 'Entries and unlocks show here live.',
 };
 
 /** The empty state of one section of a screen. */

@@ -39,8 +39,8 @@ const RESULT_OPTIONS = [
     leading: <IconTile icon="format-list-bulleted" tone="neutral" />,
   },
   createResultOption('granted', 'Entries, unlocks and mode changes'),
-  createResultOption('denied', 'Badges and unlocks that were refused'),
-  createResultOption('failed', 'Commands that a door didn’t carry out'),
+  createResultOption('denied', 'Refused badges and unlocks'),
+  createResultOption('failed', 'Commands that didn’t work'),
 ];
 
 interface DateOptionsProps {
@@ -66,7 +66,7 @@ function DateOptions({ date, historyLimitHours, onSelect }: DateOptionsProps): R
       {historyLimitHours ? (
         <HistoryLimitNote hours={historyLimitHours} />
       ) : (
-        <MonthPicker date={date ?? null} today={today} onSelect={onSelect} />
+        <MonthPicker date={date ?? null} today={today} maxDate={today} onSelect={onSelect} />
       )}
     </>
   );

@@ -84,6 +84,7 @@ export function QuickUnlockRow({ door }: { door: Door }): ReactNode {
         detailColor={isOpen ? 'success' : 'secondary'}
         trailing={renderTrailing()}
         style={styles.row}
+        pressedStyle={null}
         disabled={disabled}
         aria-label={`Unlock ${door.name}, ${door.online ? statusText : 'Offline'}`}
         aria-busy={isPending}

@@ -47,7 +47,7 @@ function useLinearProgress(durationMs: number): SharedValue<number> {
 export function HoldProgress({ durationMs }: { durationMs: number }): ReactNode {
   const progress = useLinearProgress(durationMs);
   const fillStyle = useAnimatedStyle(() => ({ transform: [{ scaleX: progress.get() }] }));
-  return <Animated.View style={[styles.fill, fillStyle]} />;
+  return <Animated.View testID="hold-progress" style={[styles.fill, fillStyle]} />;
 }
 
 interface CountdownProps {

@@ -12,7 +12,7 @@ interface EventDisplay {
 }
 
 export const RESULTS: Record<AccessResult, { label: string; icon: IconName; tone: Tone }> = {
-  granted: { label: 'Granted', icon: 'location-enter', tone: 'success' },
+  granted: { label: 'Granted', icon: 'exit-to-app', tone: 'success' },
   denied: { label: 'Denied', icon: 'cancel', tone: 'danger' },
   failed: { label: 'Failed', icon: 'alert-outline', tone: 'warning' },
 };

@@ -5,9 +5,8 @@ import type { FlatList, LayoutChangeEvent, ScrollViewProps } from 'react-native'
 const NEWEST_EVENT_EXTENT = 190;
 
 interface FeedPosition<Item> {
-  /** The newest event has scrolled out of view. */
-  isScrolledAway: boolean;
-  isTouching: boolean;
+  /** A finger is on the list, or the newest event has scrolled out of view. */
+  isInUse: boolean;
   listProps: ScrollViewProps & { ref: RefObject<FlatList<Item> | null> };
   /** The `onLayout` of the list's content above the feed. */
   measureFeedOffset: (event: LayoutChangeEvent) => void;
@@ -23,19 +22,23 @@ export function useFeedPosition<Item>(): FeedPosition<Item> {
   // A native scroll cancels the touch while the finger is still down.
   const [isDragging, setIsDragging] = useState(false);
 
+  const endTouch = (): void => {
+    setIsPressing(false);
+    setIsDragging(false);
+  };
+
   return {
-    isScrolledAway,
-    isTouching: isPressing || isDragging,
+    isInUse: isScrolledAway || isPressing || isDragging,
     listProps: {
       ref: list,
       scrollEventThrottle: 50,
       onScroll: ({ nativeEvent }) =>
         setIsScrolledAway(nativeEvent.contentOffset.y > feedOffset.current + NEWEST_EVENT_EXTENT),
       onTouchStart: () => setIsPressing(true),
-      onTouchEnd: () => setIsPressing(false),
+      onTouchEnd: endTouch,
       onTouchCancel: () => setIsPressing(false),
       onScrollBeginDrag: () => setIsDragging(true),
-      onScrollEndDrag: () => setIsDragging(false),
+      onScrollEndDrag: endTouch,
     },
     measureFeedOffset: ({ nativeEvent }) => {
       feedOffset.current = nativeEvent.layout.height;
@@ -43,6 +46,7 @@ export function useFeedPosition<Item>(): FeedPosition<Item> {
     scrollToNewest: () => {
       list.current?.scrollToOffset({ offset: feedOffset.current, animated: false });
       setIsScrolledAway(false);
+      endTouch();
     },
   };
 }
