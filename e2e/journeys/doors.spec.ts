@@ -71,7 +71,9 @@ test('a controller that never answers shows the timeout and logs a failed event'
   expect(lastUnlock?.result).toBe('failed');
 });
 
-test('a hold shows its progress with reduced motion', async ({ page }) => {
+test('a hold shows its progress, also with reduced motion, until a scroll cancels it', async ({
+  page,
+}) => {
   await page.clock.install();
   await signIn(page, server, 'staff');
   await pressDoorWithPausedClock(page, 'Pool deck');
@@ -79,12 +81,7 @@ test('a hold shows its progress with reduced motion', async ({ page }) => {
   const fill = await page.getByTestId('hold-progress').boundingBox();
   const row = await getUnlockButton(page, 'Pool deck').boundingBox();
   expect(fill!.width / row!.width).toBeCloseTo(0.5, 1);
-});
 
-test('scrolling Home cancels a hold', async ({ page }) => {
-  await page.clock.install();
-  await signIn(page, server, 'staff');
-  await pressDoorWithPausedClock(page, 'Pool deck');
   await page.mouse.wheel(0, 20);
   await expect(getText(page, 'Keep holding…')).toBeHidden();
   await page.clock.runFor(1500);
