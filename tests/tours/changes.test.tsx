@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceTime, flushUpdates, pressButton, typeInto } from '../support/app';
 import { sendLiveUpdate, setNetwork } from '../support/device';
@@ -98,6 +98,12 @@ describe('status', () => {
 });
 
 describe('completion', () => {
+  // The card behind the sheet has a button with the same text and a longer label.
+  async function submitCompletion() {
+    fireEvent.press(screen.getByLabelText('Complete tour'));
+    await flushUpdates();
+  }
+
   beforeEach(async () => {
     await launchTours([createTour(ARRIVED)]);
     await pressButton('Complete tour, Priya Raman');
@@ -106,7 +112,7 @@ describe('completion', () => {
   test('an undecided prospect gets a follow-up date', async () => {
     await pressOption('radio', /Thinking about it/);
     await pressButton('Next week');
-    await pressButton('Complete tour');
+    await submitCompletion();
     expect(getBodies(PATCH_ROUTE)).toMatchObject([
       { status: 'completed', outcome: 'undecided', followUpDate: '2027-01-19' },
     ]);
@@ -116,7 +122,7 @@ describe('completion', () => {
     setTours([createTour({ ...COMPLETED, outcome: 'joined' })]);
     await sendLiveUpdate('tours');
     await flushUpdates();
-    await pressButton('Complete tour');
+    await submitCompletion();
     expect(getBodies(PATCH_ROUTE)).toEqual([{ status: 'completed', expectedStatus: 'arrived' }]);
   });
 
@@ -126,7 +132,7 @@ describe('completion', () => {
       body.status ? CONFLICT : createTour({ status: 'cancelled', history }),
     );
     typeInto('Note (optional)', 'Liked the pool');
-    await pressButton('Complete tour');
+    await submitCompletion();
     expect(getBodies(PATCH_ROUTE)[1]).toEqual({
       note: 'Liked the pool',
       noteId: expect.any(String),
@@ -137,8 +143,8 @@ describe('completion', () => {
   test('a note without a reply stays in the form and is resent with the same id', async () => {
     fakeApi.setReply(PATCH_ROUTE, NETWORK_FAILURE);
     typeInto('Note (optional)', 'Liked the pool');
-    await pressButton('Complete tour');
-    await pressButton('Complete tour');
+    await submitCompletion();
+    await submitCompletion();
     const [firstBody, secondBody] = getBodies(PATCH_ROUTE);
     expect(secondBody).toEqual({ ...firstBody, note: 'Liked the pool' });
   });
@@ -146,7 +152,7 @@ describe('completion', () => {
   test('a note over 1,000 characters is kept and not sent', async () => {
     typeInto('Note (optional)', 'x'.repeat(1003));
     expect(screen.getByText(/Remove 3 characters/)).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Complete tour' })).toBeDisabled();
+    expect(screen.getByLabelText('Complete tour')).toBeDisabled();
   });
 });
 
