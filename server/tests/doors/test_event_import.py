@@ -129,6 +129,7 @@ async def test_cleared_log_is_read_from_its_start(factory, poller, fake, present
     fake.device.event_log.clear()
     for name in new_names:
         present_badge(name)
+    await poll_once(poller)
     assert await poll_labels(factory, poller) == ["A", "B", *new_names]
 
 

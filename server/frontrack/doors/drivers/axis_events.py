@@ -48,7 +48,8 @@ async def fetch_event_batch(connection: Connection, cursor: str | None) -> Event
     last_rowid = int(cursor.partition(":")[0])
     page = await fetch_log_page(connection, RowID=max(last_rowid - 1, 0), Limit=BATCH_SIZE)
     if cursor != START_CURSOR and cursor not in map(encode_cursor, page.event):
-        return EventBatch([], START_CURSOR, True)
+        # Left to the next poll, so that no device can keep the caller in a loop of restarts.
+        return EventBatch([], START_CURSOR, False)
 
     new_rows = [row for row in page.event if row.rowid > last_rowid]
     if not new_rows:
