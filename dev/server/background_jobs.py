@@ -10,6 +10,7 @@ from fastapi.responses import RedirectResponse
 from starlette.routing import Mount, Route
 
 from dev.server.outbox import Outbox, create_outbox_app
+from dev.server.tasks import run_in_background
 from frontrack.jobs import JOBS, MAIL_JOB, JobContext, PeriodicJob
 
 # Jobs run this many times as often as in the worker.
@@ -38,10 +39,5 @@ async def run_background_jobs(app: FastAPI) -> AsyncIterator[None]:
         Mount("/outbox", outbox_app),
     ]
     context = JobContext(app.state.session_factory, app.state.settings, outbox)
-    tasks = [asyncio.create_task(repeat_job(job, context, outbox)) for job in JOBS]
-    try:
+    async with run_in_background(repeat_job(job, context, outbox) for job in JOBS):
         yield
-    finally:
-        for task in tasks:
-            task.cancel()
-        await asyncio.wait(tasks)

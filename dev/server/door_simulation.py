@@ -24,6 +24,7 @@ from dev.server.seed.access_events import (
 )
 from dev.server.seed.doors import DOORS_BY_CLUB, seed_doors
 from dev.server.seed.identifiers import create_seed_id
+from dev.server.tasks import run_in_background
 from frontrack.core.schemas import ApiModel
 from frontrack.doors.drivers.axis import MODES_BY_ACTION
 from frontrack.doors.models import Controller, Door
@@ -132,11 +133,5 @@ async def run_door_simulation(app: FastAPI, *, is_seeded: bool) -> AsyncIterator
         # The API is mounted at "/", so only earlier routes are reached.
         app.router.routes.insert(0, Mount("/fake-controllers", create_control_app(devices, urls)))
         click.echo(f"Spare door controller: {urls[SPARE_USERNAME]}, username {SPARE_USERNAME}")
-        coroutines.append(run_poller(session_factory, settings))
-        tasks = [asyncio.create_task(coroutine) for coroutine in coroutines]
-        try:
+        async with run_in_background([*coroutines, run_poller(session_factory, settings)]):
             yield
-        finally:
-            for task in tasks:
-                task.cancel()
-            await asyncio.wait(tasks)

@@ -1,5 +1,5 @@
 import asyncio
-from contextlib import AsyncExitStack, aclosing, asynccontextmanager
+from contextlib import AsyncExitStack, aclosing
 
 import pytest
 from sqlalchemy import func, select, text
@@ -7,6 +7,7 @@ from sqlalchemy import func, select, text
 from dev.server.fake_controller.device import Behavior
 from dev.server.loopback_listener import LoopbackListener
 from dev.server.processes import wait_until
+from dev.server.tasks import run_in_background
 from frontrack.core.clock import get_now
 from frontrack.doors import controller_monitor
 from frontrack.doors import poller as poller_module
@@ -45,19 +46,9 @@ def miss_poll(poller, fake, fake_door):
 
 @pytest.fixture
 def start_process(session_factory, settings, monkeypatch):
-    """Return a context manager that runs the loop of one `poll-controllers` process."""
+    """Return a function whose context manager runs the loop of one `poll-controllers` process."""
     monkeypatch.setattr(poller_module, "POLL_INTERVAL_SECONDS", 0.02)
-
-    @asynccontextmanager
-    async def start():
-        task = asyncio.create_task(run_poller(session_factory, settings))
-        try:
-            yield
-        finally:
-            task.cancel()
-            await asyncio.wait([task])
-
-    return start
+    return lambda: run_in_background([run_poller(session_factory, settings)])
 
 
 async def list_lock_holders(session_factory):
