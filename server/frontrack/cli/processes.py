@@ -39,6 +39,9 @@ def serve_api(host: str, port: int) -> None:
         RequestLogMiddleware(create_app(settings)),
         host=host,
         port=port,
+        # uvloop leaves a burst of new connections in the kernel's queue while it is busy, where
+        # they wait before an unlock's deadline can start.
+        loop="asyncio",
         forwarded_allow_ips=[str(network) for network in settings.trusted_proxies],
         log_config=None,
         access_log=False,
