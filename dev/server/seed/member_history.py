@@ -1,7 +1,5 @@
 """Notes and past account actions of the named members."""
 
-# The sample tables are easier to read with one row on each line.
-
 from datetime import timedelta
 from uuid import UUID
 
@@ -23,19 +21,38 @@ MEMBER_IDS: dict[str, UUID] = {
 
 # (member's first name, author's login, age in hours, category, body)
 NOTES = (
-    ("José", "manager", 1.2, "billing", "Card expired in December. He will bring the new one on Thursday."),
+    (
+        "José",
+        "manager",
+        1.2,
+        "billing",
+        "Card expired in December. He will bring the new one on Thursday.",
+    ),
     ("José", "staff", 219, "service", "Asked about moving his training slot to mornings."),
     ("José", "multi-club-staff", 1130, "general", "Prefers Spanish for anything in writing."),
     ("José", "staff", 2306, "incident", "Left a phone in locker 41. Returned the same evening."),
-    ("Joanna", "staff", 3.4, "general", "Training for a half marathon. Interested in the run club."),
+    ("Joanna", "staff", 3.4, "general", "Training for a half marathon. Wants a run club."),
     ("Joel", "manager", 505, "general", "Would come back if we open a club in Portland."),
-    ("Elena", "manager", 290, "service", "Doctor’s letter is on file. Expects to return in six weeks."),
-    ("Marcus", "staff", 51, "incident", "Slipped by the pool showers. Not hurt; extra mat put down."),
-    ("Amir", "multi-club-staff", 98, "billing", "Disputes the no-show fee. Says that he cancelled by phone."),
-    ("Maximiliana", "manager", 30, "billing", "Employer pays each quarter, and the last invoice went to their old office. Sent it again to accounts payable. Let her in while we wait."),
-    ("Søren", "multi-club-staff", 20, "billing", "Bank declined the last payment. Left a voicemail."),
+    ("Elena", "manager", 290, "service", "Doctor’s letter is on file. Back in six weeks."),
+    ("Marcus", "staff", 51, "incident", "Slipped by the showers. Not hurt; mat put down."),
+    (
+        "Amir",
+        "multi-club-staff",
+        98,
+        "billing",
+        "Disputes the no-show fee. Says that he cancelled by phone.",
+    ),
+    (
+        "Maximiliana",
+        "manager",
+        30,
+        "billing",
+        "Employer pays each quarter, and the last invoice went to their old office. "
+        "Sent it again to accounts payable. Let her in while we wait.",
+    ),
+    ("Søren", "multi-club-staff", 20, "billing", "Last payment declined. Left a voicemail."),
     ("Maya", "operator", 170, "general", "Referred two colleagues. Offer a guest pass."),
-)  # fmt: skip
+)
 
 # (member's first name, staff login, age in hours, type, reason, amount in cents, failure)
 ACTIONS = (
@@ -45,10 +62,18 @@ ACTIONS = (
     ("José", "manager", 4050, "freeze", "Working abroad for six weeks", None, None),
     ("Joel", "manager", 506, "cancel", "Moved to Portland", None, None),
     ("Elena", "manager", 291, "freeze", "Recovering from knee surgery", None, None),
-    ("Elena", "staff", 700, "resend_agreement", "Asked about the freeze terms", None, AccountActionFailure.NO_AGREEMENT_PDF),
+    (
+        "Elena",
+        "staff",
+        700,
+        "resend_agreement",
+        "Asked about the freeze terms",
+        None,
+        AccountActionFailure.NO_AGREEMENT_PDF,
+    ),
     ("Jordan", "operator", 410, "freeze", "Away for the semester", None, None),
     ("Mei", "operator", 980, "cancel", "Joined her employer’s gym", None, None),
-)  # fmt: skip
+)
 
 
 async def seed_member_history(session: AsyncSession, accounts: SeedAccounts) -> None:

@@ -26,7 +26,8 @@ from frontrack.doors.models import AccessEvent, AccessEventKind, Door
 from frontrack.member_profile.schemas import MemberActivity, MemberActivityKind
 from frontrack.schedule.models import Attendee, ScheduleItem
 
-ACTIVITY_LIMIT = 5
+UPCOMING_LIMIT = 20
+CHECK_IN_LIMIT = 10
 
 MEMBER_ID = bindparam("member_id", type_=Uuid())
 ANY_CLUB_ID = any_(bindparam("club_ids", type_=ARRAY(Uuid())))
@@ -65,7 +66,9 @@ def merge_sources(sources: list[ActivityQuery], *, is_upcoming: bool) -> Activit
 
     def limit_rows(query: ActivityQuery) -> ActivityQuery:
         time = query.selected_columns.occurs_at
-        return query.order_by(time if is_upcoming else time.desc()).limit(ACTIVITY_LIMIT)
+        if is_upcoming:
+            return query.order_by(time).limit(UPCOMING_LIMIT)
+        return query.order_by(time.desc()).limit(CHECK_IN_LIMIT)
 
     rows = union_all(*map(limit_rows, sources)).subquery()
     return limit_rows(select(rows, literal(is_upcoming).label("is_upcoming")))

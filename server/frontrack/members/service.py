@@ -1,4 +1,5 @@
 from collections.abc import Collection
+from decimal import Decimal
 from uuid import UUID
 
 from sqlalchemy import select
@@ -28,6 +29,10 @@ def get_audit_subject(member: Member) -> AuditSubject:
     return AuditSubject(SubjectType.MEMBER, member.id, member.full_name)
 
 
+def get_balance_due(member: Member) -> Decimal:
+    return Decimal(member.balance_due_cents).scaleb(-2)
+
+
 def get_account_state(member: Member) -> dict[str, object]:
     """Return the values that account actions change, for the audit log."""
-    return {"status": member.status, "balance_due_cents": member.balance_due_cents}
+    return {"status": member.status, "balance_due": get_balance_due(member)}

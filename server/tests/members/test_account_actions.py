@@ -156,8 +156,8 @@ async def test_waiver_is_audited_with_both_balances(factory, manager_client, mem
     [entry] = await factory.list_rows(AuditEntry)
     assert (entry.actor_name, entry.old_values, entry.new_values) == (
         "Dana Reyes",
-        {"balance_due_cents": 2000},
-        {"balance_due_cents": 1500, "reason": "Goodwill"},
+        {"balance_due": "20.00"},
+        {"balance_due": "15.00", "reason": "Goodwill"},
     )
 
 

@@ -1,5 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { MemberActivity } from '../../api/members';
 import { useStaff } from '../../api/staffContext';
@@ -7,43 +8,69 @@ import { AppText } from '../../components/AppText';
 import type { IconName } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
+import { formatDay, formatTime, getClubDate } from '../../utils/clubTime';
 import { joinDetails } from '../../utils/text';
+import { BOOKING_CATEGORIES } from '../bookings/bookingLabels';
 import { useClubTime } from './useClubTime';
 
 const ACTIVITY_ICONS: Record<MemberActivity['kind'], IconName> = {
   door: 'login',
-  class: 'account-group-outline',
-  appointment: 'calendar-account-outline',
-  service: 'dumbbell',
-  facility: 'tennis',
+  class: 'dumbbell',
+  appointment: 'account-clock-outline',
+  service: BOOKING_CATEGORIES.service.icon,
+  facility: BOOKING_CATEGORIES.facility.icon,
 };
 
+/** A booking at the active club opens its date on Bookings or Schedule. */
 export function UpcomingBookingRow({ booking }: { booking: MemberActivity }): ReactNode {
-  const { user } = useStaff();
-  const { clubName, formatInstant } = useClubTime(booking.clubId);
+  const navigation = useNavigation();
+  const { club: activeClub, hasPermission } = useStaff();
+  const { club, formatInstant } = useClubTime(booking.clubId);
+  const { kind, title, occursAt } = booking;
+  const isAtActiveClub = club.id === activeClub.id;
+  const category = kind === 'service' || kind === 'facility' ? kind : undefined;
+  const canOpen = isAtActiveClub && hasPermission(category ? 'bookings.view' : 'schedule.view');
+
+  const openDate = (): void => {
+    const date = getClubDate(occursAt, club.timezone);
+    navigation.navigate(
+      'Tabs',
+      category
+        ? { screen: 'Bookings', params: { date, category } }
+        : { screen: 'Schedule', params: { date } },
+      { pop: true },
+    );
+  };
+
   return (
     <ListRow
-      leading={<IconTile icon={ACTIVITY_ICONS[booking.kind]} tone="violet" />}
-      title={booking.title}
-      detail={joinDetails(formatInstant(booking.occursAt), user.clubs.length > 1 && clubName)}
+      leading={<IconTile icon={ACTIVITY_ICONS[kind]} tone="violet" />}
+      title={title}
+      detail={joinDetails(formatInstant(occursAt), !isAtActiveClub && club.name)}
+      onPress={canOpen ? openDate : undefined}
     />
   );
 }
 
 export function CheckInRow({ checkIn }: { checkIn: MemberActivity }): ReactNode {
-  const { clubName, formatInstant } = useClubTime(checkIn.clubId);
+  const { club, today } = useClubTime(checkIn.clubId);
   return (
     <ListRow
       leading={<IconTile icon={ACTIVITY_ICONS[checkIn.kind]} tone="success" />}
-      title={clubName}
+      title={club.name}
       detail={checkIn.title}
       trailing={
-        <AppText variant="detail" color="tertiary" style={styles.time}>
-          {formatInstant(checkIn.occursAt)}
-        </AppText>
+        <View style={styles.time}>
+          <AppText variant="detail" color="secondary">
+            {formatDay(getClubDate(checkIn.occursAt, club.timezone), today)}
+          </AppText>
+          <AppText variant="detail" color="tertiary" tabular>
+            {formatTime(checkIn.occursAt, club.timezone)}
+          </AppText>
+        </View>
       }
     />
   );
 }
 
-const styles = StyleSheet.create({ time: { maxWidth: '42%', textAlign: 'right' } });
+const styles = StyleSheet.create({ time: { alignItems: 'flex-end' } });

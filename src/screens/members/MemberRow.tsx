@@ -21,6 +21,13 @@ function renderSegments(segments: Schemas['TextSegment'][]): ReactNode {
   );
 }
 
+/** Shows the member number, or the phone number when only that one matched. */
+function renderIdentifier({ memberNumber, phone }: MemberSearchResult['highlights']): ReactNode {
+  const isPhoneMatch =
+    phone.some(({ isMatch }) => isMatch) && !memberNumber.some(({ isMatch }) => isMatch);
+  return isPhoneMatch ? renderSegments(phone) : <>#{renderSegments(memberNumber)}</>;
+}
+
 export const MemberRow = memo(function MemberRow({
   member,
 }: {
@@ -38,14 +45,8 @@ export const MemberRow = memo(function MemberRow({
       title={highlights ? renderSegments(highlights.name) : member.name}
       detail={
         <>
-          {member.homeClubName} · #
-          {highlights ? renderSegments(highlights.memberNumber) : member.memberNumber}
-          {highlights?.phone.some(({ isMatch }) => isMatch) && (
-            <>
-              {'\n'}
-              {renderSegments(highlights.phone)}
-            </>
-          )}
+          {member.homeClubName} ·{' '}
+          {highlights ? renderIdentifier(highlights) : `#${member.memberNumber}`}
         </>
       }
       trailing={<MemberStatusChip status={member.status} />}

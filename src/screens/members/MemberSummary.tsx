@@ -11,6 +11,8 @@ import { formatMoney } from '../../utils/money';
 import { joinDetails } from '../../utils/text';
 import { MemberStatusChip } from './MemberStatusChip';
 
+const LONG_NAME_LENGTH = 24;
+
 interface FactProps {
   label: string;
   value: string;
@@ -36,7 +38,11 @@ export function MemberSummary({ member }: { member: MemberProfile }): ReactNode 
       <View style={styles.identity}>
         <Avatar name={member.name} size={68} />
         <View style={styles.text}>
-          <AppText variant="heading" role="heading" style={styles.name}>
+          <AppText
+            variant="heading"
+            role="heading"
+            style={member.name.length <= LONG_NAME_LENGTH && styles.shortName}
+          >
             {member.name}
           </AppText>
           <View style={styles.status}>
@@ -63,7 +69,7 @@ export function MemberSummary({ member }: { member: MemberProfile }): ReactNode 
 const styles = StyleSheet.create({
   identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1, gap: spacing.xs },
-  name: { fontSize: 24, lineHeight: 29 },
+  shortName: { fontSize: 24, lineHeight: 29 },
   status: {
     flexDirection: 'row',
     flexWrap: 'wrap',

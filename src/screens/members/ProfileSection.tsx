@@ -1,4 +1,4 @@
-import { Children, type ReactNode } from 'react';
+import { Children, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -6,10 +6,12 @@ import { Card, RowGroup } from '../../components/Card';
 import { SectionHeader } from '../../components/SectionHeader';
 import { TextLink } from '../../components/TextLink';
 
+const COLLAPSED_ROW_COUNT = 3;
+
 interface ProfileSectionProps {
   title: string;
   emptyText: string;
-  /** The link shows when `count` is above the number of `children`. */
+  /** A screen with every row. It is linked when `count` is above the number of `children`. */
   fullList?: { count: number; onOpen: () => void };
   children: ReactNode;
 }
@@ -20,20 +22,29 @@ export function ProfileSection({
   fullList,
   children,
 }: ProfileSectionProps): ReactNode {
-  const rowCount = Children.toArray(children).length;
+  const [isExpanded, setIsExpanded] = useState(false);
+  const rows = Children.toArray(children);
+  const toggleLabel = isExpanded ? 'Show less' : 'Show more';
   return (
     <View>
       <SectionHeader title={title}>
-        {fullList && fullList.count > rowCount && (
+        {fullList && fullList.count > rows.length && (
           <TextLink
             label={`See all ${fullList.count}`}
             accessibilityLabel={`${title}: see all ${fullList.count}`}
             onPress={fullList.onOpen}
           />
         )}
+        {rows.length > COLLAPSED_ROW_COUNT && (
+          <TextLink
+            label={toggleLabel}
+            accessibilityLabel={`${title}: ${toggleLabel}`}
+            onPress={() => setIsExpanded(!isExpanded)}
+          />
+        )}
       </SectionHeader>
-      {rowCount > 0 ? (
-        <RowGroup>{children}</RowGroup>
+      {rows.length > 0 ? (
+        <RowGroup>{isExpanded ? rows : rows.slice(0, COLLAPSED_ROW_COUNT)}</RowGroup>
       ) : (
         <Card>
           <AppText color="secondary">{emptyText}</AppText>

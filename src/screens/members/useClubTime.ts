@@ -1,9 +1,11 @@
 import { useStaff } from '../../api/staffContext';
+import type { Club } from '../../api/types';
 import { useTimezoneLabel, useToday } from '../../hooks/useClubClock';
 import { formatDayAndTime } from '../../utils/clubTime';
 
 interface ClubTime {
-  clubName: string;
+  club: Club;
+  today: string;
   timezoneLabel: string | null;
   formatInstant: (instant: string) => string;
 }
@@ -14,7 +16,8 @@ export function useClubTime(clubId: string | undefined): ClubTime {
   const club = user.clubs.find(({ id }) => id === clubId) ?? activeClub;
   const today = useToday(club);
   return {
-    clubName: club.name,
+    club,
+    today,
     timezoneLabel: useTimezoneLabel(club),
     formatInstant: (instant) => formatDayAndTime(instant, club.timezone, today),
   };

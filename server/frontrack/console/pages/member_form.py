@@ -11,6 +11,7 @@ from frontrack.console.forms import Form
 from frontrack.core.schemas import Date, Email, Line, Name
 from frontrack.member_profile.editing import MemberValues
 from frontrack.members.models import Member, MemberStatus
+from frontrack.members.service import get_balance_due
 
 MAX_BALANCE = 1_000_000_000
 
@@ -38,7 +39,7 @@ class MemberForm(BaseModel):
 
 
 def get_account_fields(member: Member) -> dict[str, MemberStatus | Decimal]:
-    return {"status": member.status, "balance": Decimal(member.balance_due_cents).scaleb(-2)}
+    return {"status": member.status, "balance": get_balance_due(member)}
 
 
 def create_edit_form(member: Member) -> Form:

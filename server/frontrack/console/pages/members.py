@@ -15,8 +15,7 @@ from frontrack.console.pages.member_form import (
 from frontrack.console.rendering import redirect_to, render_page
 from frontrack.console.session import CurrentAdmin
 from frontrack.core.dependencies import DatabaseSession
-from frontrack.core.pagination import Cursor
-from frontrack.core.schemas import Text
+from frontrack.core.filters import ListFilter, SearchText
 from frontrack.member_profile import editing
 from frontrack.members.models import Member, MemberStatus
 from frontrack.members.plans import list_plans
@@ -27,6 +26,11 @@ router = APIRouter(prefix="/members")
 
 DUPLICATE_NUMBER_MESSAGE = "Another member of this club has this number."
 UNKNOWN_OPTION_MESSAGE = "Choose one of the options."
+
+
+class MemberFilter(ListFilter):
+    q: SearchText = ""
+    club: UUID | None = None
 
 
 async def load_member(session: AsyncSession, member_id: UUID, *, for_update: bool) -> Member:
@@ -58,19 +62,15 @@ async def check_references(session: AsyncSession, form: Form, submitted: MemberF
 
 @router.get("")
 async def show_members(
-    request: Request,
-    session: DatabaseSession,
-    q: Annotated[Text, Query(max_length=100)] = "",
-    club: str = "",
-    cursor: Cursor = None,
+    request: Request, session: DatabaseSession, filters: Annotated[MemberFilter, Query()]
 ) -> Response:
     clubs = {row.id: row for row in await list_clubs(session)}
-    club_ids = [club_id for club_id in clubs if club in ("", str(club_id))]
+    club_ids = [club_id for club_id in clubs if filters.club in (None, club_id)]
     return render_page(
         request,
         "members/list.html",
-        page=await search_members(session, club_ids, q, cursor),
-        form=Form({"q": q, "club": club}),
+        page=await search_members(session, club_ids, filters.q, filters.cursor),
+        form=Form(filters.model_dump()),
         clubs=clubs,
         club_options=[(row.id, row.name) for row in clubs.values()],
         plan_names={plan.id: plan.name for plan in await list_plans(session)},

@@ -3,7 +3,9 @@
 {% import "forms.html" as forms with context %}
 {% block title %}{{ member_name or "Add member" }}{% endblock %}
 {% block content %}
-{{ ui.page_header(member_name or "Add member", back_url="/admin/members", back_label="Members") }}
+{% call ui.page_header(member_name or "Add member", back_url="/admin/members", back_label="Members") %}
+  {% if member_name %}<a class="button" href="/admin/audit?subject_id={{ request.path_params.member_id | urlencode }}">History</a>{% endif %}
+{% endcall %}
 
 {% if clubs %}
 {% call forms.post(form=form, class="stack narrow") %}

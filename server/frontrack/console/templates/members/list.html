@@ -5,7 +5,7 @@
 {% block content %}
 {% set is_filtered = form.values.q or form.values.club %}
 {% call ui.page_header("Members", "Staff see the members whose home club is assigned to them.") %}
-  <a class="button" href="/admin/imports">{{ ui.icon("upload") }}Import members</a>
+  <a class="button" href="/admin/imports">{{ ui.icon("upload") }}Import</a>
   <a class="button primary" href="/admin/members/new">{{ ui.icon("plus") }}Add member</a>
 {% endcall %}
 
