@@ -1,4 +1,4 @@
-import BigNumber from 'bignumber.js';
+import { BigNumber } from 'bignumber.js';
 
 // A decimal keypad has a comma or a point, depending on the phone's region.
 const AMOUNT_PATTERN = /^(\d+[.,]?\d{0,2}|[.,]\d{1,2})$/;
