@@ -3,7 +3,6 @@
 <head>
   <meta charset="utf-8">
   <meta name="viewport" content="width=device-width, initial-scale=1">
-  <meta http-equiv="refresh" content="5">
   <title>Outbox · Frontrack</title>
   <link rel="icon" href="/admin/static/logo.svg">
   <link rel="stylesheet" href="/admin/static/console.css">
