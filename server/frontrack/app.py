@@ -83,6 +83,8 @@ def create_app(settings: Settings) -> FastAPI:
     app.state.session_factory = create_session_factory(app.state.engine)
     app.state.change_listener = ChangeListener(settings.database_url)
     api.state = console.state = app.state
+    # A path with a line break matches neither mount.
+    install_error_handlers(app, render_json_failure)
     app.add_route("/admin", lambda _request: RedirectResponse("/admin/"))
     app.mount("/admin", console)
     app.mount("/", api)

@@ -44,8 +44,9 @@ async def test_chunked_body_over_one_megabyte_is_413(anonymous):
     assert response.status_code == 413
 
 
-async def test_unknown_path_has_an_error_code(anonymous):
-    assert (await anonymous.get("/unknown")).json()["code"] == "not_found"
+@pytest.mark.parametrize("path", ["/unknown", "/clubs/a%0Ab/tours"])
+async def test_unknown_path_has_an_error_code(anonymous, path):
+    assert (await anonymous.get(path)).json()["code"] == "not_found"
 
 
 async def test_health_reports_the_database(anonymous):

@@ -28,17 +28,13 @@
     <tbody>
       {% for job in jobs %}
       <tr>
-        <td>
-          <div class="person">
-            <div>
-              <strong>{{ job.recipient }}</strong>
-              <p class="detail">{{ job.kind | label }}</p>
-              {% if job.last_error %}
-              <p class="field-error">{{ job.last_error }}</p>
-              {% if job.status == "pending" %}<p class="detail">Next try {{ ui.timestamp(job.next_attempt_at) }}</p>{% endif %}
-              {% endif %}
-            </div>
-          </div>
+        <td class="wrap-anywhere">
+          <strong>{{ job.recipient }}</strong>
+          <p class="detail">{{ job.kind | label }}</p>
+          {% if job.last_error %}
+          <p class="field-error">{{ job.last_error }}</p>
+          {% if job.status == "pending" %}<p class="detail">Next try: {{ ui.timestamp(job.next_attempt_at) }}</p>{% endif %}
+          {% endif %}
         </td>
         <td data-label="Requested" class="detail">{{ ui.timestamp(job.created_at) }}</td>
         <td data-label="Status">{{ ui.badge(*badges[job.status]) }}</td>
