@@ -10,6 +10,11 @@ import { formatDate } from '../../utils/clubTime';
 import { joinDetails } from '../../utils/text';
 import { DayPicker } from './DayPicker';
 
+function getDatePattern(date: string, today: string, isShort: boolean): string {
+  if (formatDate(date, 'yyyy') !== formatDate(today, 'yyyy')) return 'EEE, MMM d, yyyy';
+  return isShort ? 'EEE, MMM d' : 'EEEE, MMMM d';
+}
+
 interface DayTabHeaderProps {
   title: 'Schedule' | 'Bookings';
   date: string;
@@ -22,13 +27,13 @@ export function DayTabHeader({ title, date, children }: DayTabHeaderProps): Reac
   const navigation = useNavigation<TabNavigation<typeof title>>();
   const { club } = useStaff();
   const today = useToday();
-  const isThisYear = formatDate(date, 'yyyy') === formatDate(today, 'yyyy');
-  const dateLabel = formatDate(date, isThisYear ? 'EEEE, MMMM d' : 'EEE, MMM d, yyyy');
+  const timezoneLabel = useTimezoneLabel();
+  const dateLabel = formatDate(date, getDatePattern(date, today, timezoneLabel !== null));
   const selectDate = (newDate: string): void =>
     navigation.setParams({ date: newDate === today ? undefined : newDate });
   return (
     <>
-      <ScreenHeader title={title} subtitle={joinDetails(dateLabel, club.name, useTimezoneLabel())}>
+      <ScreenHeader title={title} subtitle={joinDetails(dateLabel, club.name, timezoneLabel)}>
         <DayPicker date={date} onSelect={selectDate} />
       </ScreenHeader>
       {children}

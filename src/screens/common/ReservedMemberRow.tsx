@@ -4,7 +4,6 @@ import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { Attendee } from '../../api/schedule';
 import { useStaff } from '../../api/staffContext';
-import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { ListRow } from '../../components/ListRow';
 import type { Tone } from '../../theme';
@@ -49,25 +48,16 @@ export function ReservedMemberRow({
   const { memberId, memberName, account } = member;
   const flag = getFlag(member);
   const isVisitor = memberId === null && hasPermission('members.view');
-  const description = note ?? (isVisitor ? 'From another club' : !flag && account?.planName);
+  const description = note ?? (isVisitor ? 'From another club' : account?.planName);
   return (
     <ListRow
       leading={<Avatar name={memberName} size={40} />}
       title={memberName}
-      detail={
-        flag ? (
-          <>
-            <AppText variant="detail" color={flag.tone}>
-              {flag.label}
-            </AppText>
-            {description && `\n${description}`}
-          </>
-        ) : (
-          description
-        )
-      }
+      detail={flag?.label ?? description}
+      detailColor={flag?.tone}
+      note={flag && note}
       trailing={hideChevron ? null : undefined}
-      aria-label={joinDetails(memberName, flag?.label, description)}
+      aria-label={joinDetails(memberName, flag?.label, flag ? note : description)}
       accessibilityHint="Opens the member’s profile"
       onPress={memberId ? () => navigation.navigate('MemberProfile', { memberId }) : undefined}
       style={style}

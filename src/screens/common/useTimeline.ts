@@ -4,7 +4,8 @@ import type { FlatList, FlatListProps } from 'react-native';
 import { useToday } from '../../hooks/useClubClock';
 import { useClockStore } from '../../store/clock';
 
-const VISIBLE_STARTED_ROW_COUNT = 3;
+// Half a row shows that there are earlier ones.
+const VISIBLE_STARTED_ROW_COUNT = 2.5;
 const ROWS_PER_SCREEN = 10;
 
 interface Timeline<Item> {
@@ -26,15 +27,15 @@ export function useTimeline<Item extends { startsAt: string }>(
   );
   const ref = useRef<FlatList<Item>>(null);
   const hasScrolled = useRef(false);
-  const topIndex = Math.max((startedCount ?? 0) - VISIBLE_STARTED_ROW_COUNT, 0);
-  const initialNumToRender = topIndex + ROWS_PER_SCREEN;
+  const hiddenRowCount = Math.max((startedCount ?? 0) - VISIBLE_STARTED_ROW_COUNT, 0);
+  const initialNumToRender = Math.ceil(hiddenRowCount) + ROWS_PER_SCREEN;
 
   const onContentSizeChange = (_width: number, height: number): void => {
     if (hasScrolled.current || items.length === 0) return;
     hasScrolled.current = true;
     // Row heights depend on the text size, so the offset comes from their average.
     const rowHeight = height / Math.min(items.length, initialNumToRender);
-    ref.current?.scrollToOffset({ offset: topIndex * rowHeight, animated: false });
+    ref.current?.scrollToOffset({ offset: hiddenRowCount * rowHeight, animated: false });
   };
 
   return { startedCount, listProps: { ref, initialNumToRender, onContentSizeChange } };
