@@ -1,11 +1,8 @@
-import {
-  type InfiniteData,
-  useInfiniteQuery,
-  type UseInfiniteQueryResult,
-} from '@tanstack/react-query';
+import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 
 import { sendRequest } from './client';
 import { MEMBERS_KEY } from './members';
+import { getPagingOptions } from './paging';
 import type { Schemas } from './types';
 import { useWrite, type Write } from './useWrite';
 
@@ -13,9 +10,7 @@ export type AccountAction = Schemas['AccountActionResponse'];
 export type AccountActionType = Schemas['AccountActionType'];
 export type AccountActionValues = Omit<Schemas['CreateAccountActionRequest'], 'id'>;
 
-export function useAccountHistory(
-  memberId: string,
-): UseInfiniteQueryResult<InfiniteData<Schemas['Page_AccountActionResponse_']>> {
+export function useAccountHistory(memberId: string): UseInfiniteQueryResult<AccountAction[]> {
   return useInfiniteQuery({
     queryKey: [...MEMBERS_KEY, 'actions', memberId],
     queryFn: ({ pageParam, signal }) =>
@@ -24,8 +19,7 @@ export function useAccountHistory(
         query: { cursor: pageParam },
         signal,
       }),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
+    ...getPagingOptions<AccountAction>(),
   });
 }
 

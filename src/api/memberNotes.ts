@@ -1,11 +1,8 @@
-import {
-  type InfiniteData,
-  useInfiniteQuery,
-  type UseInfiniteQueryResult,
-} from '@tanstack/react-query';
+import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 
 import { sendRequest } from './client';
 import { MEMBERS_KEY } from './members';
+import { getPagingOptions } from './paging';
 import type { Schemas } from './types';
 import { useWrite, type Write } from './useWrite';
 
@@ -13,9 +10,7 @@ export type MemberNote = Schemas['MemberNoteResponse'];
 export type NoteCategory = Schemas['NoteCategory'];
 export type NoteValues = Pick<MemberNote, 'category' | 'body'>;
 
-export function useMemberNotes(
-  memberId: string,
-): UseInfiniteQueryResult<InfiniteData<Schemas['Page_MemberNoteResponse_']>> {
+export function useMemberNotes(memberId: string): UseInfiniteQueryResult<MemberNote[]> {
   return useInfiniteQuery({
     queryKey: [...MEMBERS_KEY, 'notes', memberId],
     queryFn: ({ pageParam, signal }) =>
@@ -24,8 +19,7 @@ export function useMemberNotes(
         query: { cursor: pageParam },
         signal,
       }),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
+    ...getPagingOptions<MemberNote>(),
   });
 }
 

@@ -1,6 +1,5 @@
 /** Member data is personal, so none of these queries is persisted. */
 import {
-  type InfiniteData,
   queryOptions,
   skipToken,
   useInfiniteQuery,
@@ -11,6 +10,7 @@ import {
 } from '@tanstack/react-query';
 
 import { sendRequest } from './client';
+import { getPagingOptions } from './paging';
 import { queryClient } from './queryClient';
 import type { Schemas } from './types';
 
@@ -42,13 +42,12 @@ function createProfileQuery(memberId: string) {
 export function useMemberSearch(
   query: string,
   isVisible: boolean,
-): UseInfiniteQueryResult<InfiniteData<Schemas['Page_MemberSearchResult_']>> {
+): UseInfiniteQueryResult<MemberSearchResult[]> {
   return useInfiniteQuery({
     queryKey: [...MEMBERS_KEY, 'search', query],
     queryFn: ({ pageParam, signal }) =>
       sendRequest('get', '/members', { query: { q: query, cursor: pageParam }, signal }),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
+    ...getPagingOptions<MemberSearchResult>(),
     placeholderData: (previous) => (previous?.pages[0]?.items.length ? previous : undefined),
     gcTime: SEARCH_RETENTION_MS,
     subscribed: isVisible,

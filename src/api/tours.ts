@@ -1,5 +1,4 @@
 import {
-  type InfiniteData,
   type QueryKey,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
@@ -9,6 +8,7 @@ import {
 
 import { sendRequest } from './client';
 import { convertToApiError } from './errors';
+import { getPagingOptions } from './paging';
 import { queryClient } from './queryClient';
 import { replaceCachedRow } from './replaceCachedRow';
 import { useStaff } from './staffContext';
@@ -27,7 +27,6 @@ export type NewTour = Schemas['CreateTourRequest'];
 export type TourTotals = Schemas['TourTotals'];
 export type TourRate = Schemas['TourRate'];
 export type ResultsPeriod = Schemas['ResultsPeriod'];
-type TourPage = Schemas['Page_TourResponse_'];
 
 export const MIN_SEARCH_LENGTH = 2;
 
@@ -65,12 +64,6 @@ export function usePendingTourCounts(today: string): UseQueryResult<Schemas['Pen
   });
 }
 
-const PAGING = {
-  initialPageParam: null as string | null,
-  getNextPageParam: (page: TourPage) => page.nextCursor,
-  select: ({ pages }: InfiniteData<TourPage>) => pages.flatMap((page) => page.items),
-};
-
 /** Follow-ups that are due or overdue, or earlier dates' open tours, as of `today`. */
 export function usePendingTours(
   list: 'follow-ups' | 'unresolved',
@@ -78,7 +71,7 @@ export function usePendingTours(
 ): UseInfiniteQueryResult<Tour[]> {
   const { club } = useStaff();
   return useInfiniteQuery({
-    ...PAGING,
+    ...getPagingOptions<Tour>(),
     queryKey: getKey(club.id, list, today),
     queryFn: ({ pageParam, signal }) =>
       sendRequest('get', `/clubs/{club_id}/tours/${list}`, {
@@ -92,7 +85,7 @@ export function usePendingTours(
 export function useTourSearch(text: string): UseInfiniteQueryResult<Tour[]> {
   const { club } = useStaff();
   return useInfiniteQuery({
-    ...PAGING,
+    ...getPagingOptions<Tour>(),
     queryKey: getKey(club.id, 'search', text),
     queryFn: ({ pageParam, signal }) =>
       sendRequest('get', '/clubs/{club_id}/tours/search', {

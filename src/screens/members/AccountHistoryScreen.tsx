@@ -32,7 +32,7 @@ export function AccountHistoryScreen({
       <QueryList
         query={history}
         subject="the account history"
-        getItems={({ pages }) => pages.flatMap((page) => page.items)}
+        getItems={(actions) => actions}
         renderItem={({ item }) =>
           member ? (
             <Card padded={false}>

@@ -49,7 +49,7 @@ export function MemberNotesScreen({
       <QueryList
         query={notes}
         subject="the notes"
-        getItems={({ pages }) => pages.flatMap((page) => page.items)}
+        getItems={(items) => items}
         renderItem={({ item }) => (
           <Card padded={false}>
             <NoteRow note={item} clubId={member?.homeClubId} onOpenOptions={setSelectedNote} />

@@ -10,7 +10,7 @@ import { MemberRow } from './MemberRow';
 
 export function MemberSearchResults({ query }: { query: string }): ReactNode {
   const search = useMemberSearch(query, useIsFocused());
-  const members = search.data?.pages.flatMap((page) => page.items) ?? [];
+  const members = search.data ?? [];
   return (
     <QueryList
       // Each query's results start at the top.
