@@ -15,6 +15,8 @@ MAX_EMAIL_LENGTH = 254
 
 PLACEHOLDERS = {"", "-", "--", "–", "—", "n/a", "#n/a", "na", "nan", "none", "null", "\\n"}
 EMAIL = re.compile(r"[\w!#$%&'*+/=?^`{|}~.-]+@[\w-]+(\.[\w-]+)+")
+SCIENTIFIC_NOTATION = re.compile(r"\d([.,]\d+)?[eE]\+\d+")
+WRAPPED_DIGITS = re.compile(r"""="(.*)"|'(.*)|(\d+)\.0""")
 NAME_SUFFIX = re.compile(r"(jr|sr|ii|iii|iv|md|phd)\.?", re.IGNORECASE)
 
 SKIPPED_STATUS = "skip"
@@ -71,9 +73,9 @@ def parse_full_name(text: str, *, is_last_name_first: bool) -> tuple[str, str]:
 
 def unwrap_digits(text: str) -> str:
     """Undo what spreadsheets add to digits that are text: ="007", '007 and 7.0."""
-    if re.fullmatch(r"\d([.,]\d+)?e\+\d+", text, re.IGNORECASE):
+    if SCIENTIFIC_NOTATION.fullmatch(text):
         raise CellError("was shortened by a spreadsheet. Export this column as text.")
-    match = re.fullmatch(r"""="(.*)"|'(.*)|(\d+)\.0""", text)
+    match = WRAPPED_DIGITS.fullmatch(text)
     return "".join(match.groups("")) if match else text
 
 

@@ -4,7 +4,6 @@ import re
 from collections import defaultdict
 from collections.abc import Iterable, Mapping
 from dataclasses import dataclass, field
-from datetime import date
 from decimal import Decimal
 from itertools import count
 from typing import Any
@@ -62,14 +61,11 @@ def fold_plan_name(name: str) -> str:
 def format_value(import_field: ImportField, value: Any) -> str:
     if import_field is ImportField.BALANCE:
         return f"{Decimal(value) / 100:,.2f}"
-    if isinstance(value, date):
-        return f"{value:%b} {value.day}, {value.year}"
     return str(value or "")
 
 
 def build_sample(values: MemberValues) -> MemberSample:
-    texts = {str(name): format_value(name, value) for name, value in values.items()}
-    return MemberSample(name=get_full_name(values), **texts)
+    return MemberSample.model_validate({"name": get_full_name(values), **values})
 
 
 class MemberMatcher:
@@ -126,12 +122,11 @@ class MemberMatcher:
     def add_numbered_member(self, row: MemberRow, similar_member: MemberValues | None) -> None:
         """`similar_member` has the row's number with other leading zeros."""
         number = quote_value(row.values[ImportField.MEMBER_NUMBER])
-        name = fold_name(NEW_MEMBER_DEFAULTS | row.values)
         if not has_whole_name(self.mapping):
             message = (
                 f"{number} is a new member, which needs a full name, or a first and last name."
             )
-        elif similar_member and fold_name(similar_member) == name:
+        elif similar_member and fold_name(similar_member) == fold_name(row.values):
             stored_number = quote_value(similar_member[ImportField.MEMBER_NUMBER])
             message = f"This member’s number is {stored_number}, not {number}. Check the zeros."
         else:

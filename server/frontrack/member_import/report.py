@@ -1,5 +1,6 @@
 """What an import is told, and what it reports."""
 
+from datetime import date
 from enum import StrEnum
 from typing import NamedTuple
 
@@ -65,8 +66,8 @@ class MemberSample(BaseModel):
     phone: str
     status: str
     plan: str
-    join_date: str
-    balance: str
+    join_date: date | None
+    balance: int
 
 
 class ImportCounts(BaseModel):

@@ -46,7 +46,8 @@ class Table:
 
 
 def clean_cell(cell: str) -> str:
-    return unicodedata.normalize("NFC", " ".join(INVISIBLE_CHARACTERS.sub("", cell).split()))
+    visible_text = cell if cell.isprintable() else INVISIBLE_CHARACTERS.sub("", cell)
+    return unicodedata.normalize("NFC", " ".join(visible_text.split()))
 
 
 def skip_empty_rows(rows: Iterator[SourceRow]) -> Iterator[SourceRow]:
@@ -133,13 +134,11 @@ def open_csv(content: bytes) -> Table:
 
 
 def open_workbook(content: bytes) -> Table:
-    # openpyxl is slow to import, and most processes never need it.
+    # The workbook libraries are slow to import, and most processes never need them.
     from frontrack.member_import import workbook
 
-    row_count = workbook.estimate_row_count(content)
-    sheets = {
-        title: split_head(rows) for title, rows in workbook.read_visible_worksheets(content).items()
-    }
+    worksheets = workbook.read_worksheets(content)
+    sheets = {title: split_head(rows) for title, (rows, _) in worksheets.items()}
     scores = {title: max(map(score_header, head)) for title, (head, _) in sheets.items() if head}
     if not scores:
         raise FileRefusedError("This file is empty.")
@@ -149,11 +148,8 @@ def open_workbook(content: bytes) -> Table:
             f"Several sheets look like member lists: {', '.join(member_sheet_titles)}. "
             "Hide or delete all but one."
         )
-    head, rest = sheets[max(scores, key=scores.__getitem__)]
-    # A worksheet row ends at its last value, so a note beside the table is not an overflow.
-    width = max(len(cells) for _, cells in head)
-    padded_head = [(line, cells + [""] * (width - len(cells))) for line, cells in head]
-    return build_table(padded_head, ((line, cells[:width]) for line, cells in rest), row_count)
+    title = max(scores, key=scores.__getitem__)
+    return build_table(*sheets[title], row_count=worksheets[title][1])
 
 
 def open_table(content: bytes) -> Table:

@@ -39,12 +39,18 @@ def create_functions() -> None:
         -- The club is part of the key, so a search reads no index entry of another club.
         CREATE FUNCTION get_search_keys(club_id uuid, texts text[]) RETURNS integer[]
         LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE AS $$
+        DECLARE
+            club_hash integer := hashtext(club_id::text);
+            keys integer[] := '{}';
+            value text;
         BEGIN
-            RETURN ARRAY(
-                SELECT hashtext(club_id || substr(value, start, 2))
-                FROM unnest(texts) AS value, generate_series(1, length(value) - 1) AS start
-                WHERE substr(value, start + 1, 1) <> ' '
-            );
+            FOREACH value IN ARRAY texts LOOP
+                FOR start IN 1 .. length(value) - 1 LOOP
+                    CONTINUE WHEN substr(value, start + 1, 1) = ' ';
+                    keys := keys || (club_hash # hashtext(substr(value, start, 2)));
+                END LOOP;
+            END LOOP;
+            RETURN keys;
         END $$
         """
     )

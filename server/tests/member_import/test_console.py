@@ -78,7 +78,7 @@ async def test_answers_lead_to_the_preview(console, preview, submit_and_process)
 
     page = await submit_and_process(answers_path, {"answer_0": "frozen", "answer_1": "dmy"})
 
-    assert "Frozen Empty Apr 3, 2024" in get_text(page)
+    assert "Frozen Empty Apr 3, 2024 $0.00" in get_text(page)
 
 
 async def test_file_with_errors_cannot_be_confirmed(console, preview):

@@ -5,6 +5,7 @@ from io import BytesIO
 from zipfile import ZIP_DEFLATED, ZipFile
 
 import pytest
+from openpyxl.chart import BarChart
 
 from frontrack.member_import import table, workbook
 from frontrack.member_import.limits import MAX_FILE_BYTES, FileRefusedError, TooManyRowsError
@@ -57,6 +58,7 @@ async def test_workbook_with_typed_cells_gives_the_canonical_members(factory, cl
     source = build_workbook([["Member list"], [], header, *typed_rows])
     for cell in source.active["A"]:
         cell.number_format = "00000"
+    source.create_chartsheet("Chart").add_chart(BarChart())
     source.create_sheet("Cover", 0).append(["Exported for Riverside"])
 
     await import_content(factory, club, save_workbook(source))
@@ -79,6 +81,18 @@ def build_archive(entries):
     return output.getvalue()
 
 
+def test_workbook_keeps_its_lines_columns_and_error_cells():
+    source = build_workbook([[], [None, "Name", "Balance"], [], [None, "Al", "#DIV/0!"]])
+
+    assert list(open_table(save_workbook(source)).rows) == [(4, ["", "Al", "#DIV/0!"])]
+
+
+def build_sparse_workbook():
+    source = build_workbook(get_canonical_rows())
+    source.active["ZZ100000"] = "stray"
+    return save_workbook(source)
+
+
 def build_workbook_with_two_lists():
     source = build_workbook(get_canonical_rows())
     source.copy_worksheet(source.active)
@@ -97,6 +111,7 @@ def build_workbook_with_two_lists():
         (lambda: build_archive({"letter.txt": "text"}), "can’t be read"),
         (lambda: save_workbook(build_workbook(get_canonical_rows()))[:900], "can’t be read"),
         (lambda: build_archive({"xl/sharedStrings.xml": bytes(10**7)}), "too large once unpacked"),
+        (build_sparse_workbook, "spans more than"),
         (build_workbook_with_two_lists, "Several sheets"),
         (lambda: bytes(MAX_FILE_BYTES + 1), "larger than 20 MB"),
         (lambda: b"Name\n" + b"Al\n" * 200_100, "more than 200,000 rows"),

@@ -195,6 +195,9 @@ time,
   justify-content: space-between;
   gap: 12px;
 }
+.page-header .detail {
+  overflow-wrap: anywhere;
+}
 .back-link {
   display: inline-flex;
   align-items: center;
@@ -626,7 +629,7 @@ select {
   color: var(--text-tertiary);
 }
 ::file-selector-button {
-  margin-right: 12px;
+  margin: -5px 12px -5px -8px;
   padding: 6px 12px;
   border: 0;
   border-radius: 8px;

@@ -45,6 +45,6 @@
 
 {% macro field_value(field, value) %}
 {% if not value %}<span class="detail">Empty</span>
-{% elif field == "status" %}{{ value | label }}
+{% elif field == "status" %}{{ ui.member_status(value) }}
 {% else %}{{ value }}{% endif %}
 {% endmacro %}

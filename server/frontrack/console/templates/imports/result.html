@@ -58,16 +58,16 @@
 {{ parts.section_header("New members", summary.new_member_samples | length, summary.counts.new) }}
 <div class="table">
   <table>
-    <thead><tr><th>Member</th><th>Contact</th><th>Status</th><th>Plan</th><th>Joined</th><th>Balance ({{ member_import.club.currency }})</th></tr></thead>
+    <thead><tr><th>Member</th><th>Contact</th><th>Status</th><th>Plan</th><th>Joined</th><th>Balance</th></tr></thead>
     <tbody>
       {% for member in summary.new_member_samples %}
       <tr>
         <td>{{ ui.person(member.name, "#" ~ member.member_number) }}</td>
         <td data-label="Contact" class="detail wrap-anywhere"><div><p>{{ member.email }}</p><p>{{ member.phone }}</p></div></td>
         <td data-label="Status">{{ parts.field_value("status", member.status) }}</td>
-        <td data-label="Plan" class="wrap-anywhere">{{ parts.field_value("plan", member.plan) }}</td>
-        <td data-label="Joined">{{ parts.field_value("join_date", member.join_date) }}</td>
-        <td data-label="Balance" class="number">{{ member.balance }}</td>
+        <td data-label="Plan">{{ parts.field_value("plan", member.plan) }}</td>
+        <td data-label="Joined">{{ parts.field_value("join_date", member.join_date and member.join_date | date) }}</td>
+        <td data-label="Balance" class="number">{{ member.balance | money(member_import.club.currency) }}</td>
       </tr>
       {% endfor %}
     </tbody>
