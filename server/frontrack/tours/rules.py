@@ -13,8 +13,8 @@ class TourAction(StrEnum):
     # Change the prospect's name and phone number, the source and the assignee.
     EDIT = "edit"
     RESCHEDULE = "reschedule"
-    # Move a later date's tour to now and mark it arrived, in one request.
-    ARRIVE_EARLY = "arrive_early"
+    # Move another date's tour to now and mark it arrived, in one request.
+    ARRIVE_NOW = "arrive_now"
     SET_OUTCOME = "set_outcome"
     BOOK_AGAIN = "book_again"
 
@@ -49,8 +49,8 @@ def get_allowed_actions(tour: Tour, club: Club) -> list[TourAction]:
     match tour.status:
         case TourStatus.SCHEDULED:
             actions += [TourAction.EDIT, TourAction.RESCHEDULE]
-            if get_days_until(tour.starts_at, club) > 0:
-                actions.append(TourAction.ARRIVE_EARLY)
+            if get_days_until(tour.starts_at, club) != 0:
+                actions.append(TourAction.ARRIVE_NOW)
         case TourStatus.ARRIVED:
             actions.append(TourAction.EDIT)
         case TourStatus.COMPLETED:

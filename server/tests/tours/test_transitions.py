@@ -83,3 +83,10 @@ async def test_viewer_is_offered_no_change(factory, club, tour, create_client):
     viewer = await factory.create_user(clubs=[club], permissions=["tours.view"])
     detail = await get_detail(await create_client(viewer), tour)
     assert (detail["allowedStatuses"], detail["allowedActions"]) == ([], [])
+
+
+@pytest.mark.parametrize("day", DAY_OFFSETS)
+async def test_arrival_now_is_offered_for_another_date(day, factory, club, staff_client):
+    tour = await create_tour(factory, club, starts_at=get_start(club, DAY_OFFSETS[day]))
+    actions = (await get_detail(staff_client, tour))["allowedActions"]
+    assert ("arrive_now" in actions) == (day != "today")

@@ -40,10 +40,11 @@ function ProgressLine({ tour }: { tour: Tour }): ReactNode {
 interface TourCardProps {
   tour: Tour;
   showDate: boolean;
+  offerArrivalNow: boolean;
   onOpen: OpenTour;
 }
 
-export function TourCard({ tour, showDate, onOpen }: TourCardProps): ReactNode {
+export function TourCard({ tour, showDate, offerArrivalNow, onOpen }: TourCardProps): ReactNode {
   const { club } = useStaff();
   const today = useToday();
   return (
@@ -81,7 +82,7 @@ export function TourCard({ tour, showDate, onOpen }: TourCardProps): ReactNode {
           ) : null}
         </View>
       </Touchable>
-      <TourCardActions tour={tour} offerEarlyArrival={showDate} onOpen={onOpen} />
+      <TourCardActions tour={tour} offerArrivalNow={offerArrivalNow} onOpen={onOpen} />
     </Card>
   );
 }

@@ -19,21 +19,24 @@ type Action = ComponentProps<typeof Button>;
 
 interface TourCardActionsProps {
   tour: Tour;
-  offerEarlyArrival: boolean;
+  offerArrivalNow: boolean;
   onOpen: OpenTour;
 }
 
 export function TourCardActions({
   tour,
-  offerEarlyArrival,
+  offerArrivalNow,
   onOpen,
 }: TourCardActionsProps): ReactNode {
   const { club } = useStaff();
   const now = useNow();
-  const { changeStatus, arriveEarly, isPending } = useTourChanges(tour);
+  const { changeStatus, arriveNow, isPending } = useTourChanges(tour);
   const { allowedStatuses, allowedActions, followUpDate, prospectPhone } = tour;
 
   function getNextActions(): Action[] {
+    if (offerArrivalNow && allowedActions.includes('arrive_now')) {
+      return [{ label: 'Here now', icon: 'check', onPress: arriveNow }];
+    }
     if (allowedStatuses.includes('no_show')) {
       const isDue = Math.abs(countMinutesSince(tour.startsAt, now)) <= ARRIVAL_WINDOW_MINUTES;
       return [
@@ -50,9 +53,6 @@ export function TourCardActions({
     if (allowedStatuses.includes('completed')) {
       const onPress = (): void => onOpen(tour, 'outcome');
       return [{ label: 'Complete tour', icon: 'flag-checkered', onPress }];
-    }
-    if (offerEarlyArrival && allowedActions.includes('arrive_early')) {
-      return [{ label: 'Here now', icon: 'check', onPress: arriveEarly }];
     }
     const isFollowUpDue = followUpDate && followUpDate <= getClubDate(now, club.timezone);
     if (isFollowUpDue && allowedActions.includes('set_outcome')) {

@@ -14,6 +14,8 @@ interface TourListProps {
   filter?: (tours: Tour[]) => Tour[];
   /** For a list that spans dates. */
   showDates?: boolean;
+  /** Gives another date's scheduled tour the action that moves it to now. */
+  offerArrivalNow?: boolean;
   header?: ReactElement | null;
   empty: ReactNode;
   onOpen: OpenTour;
@@ -35,6 +37,7 @@ export function TourList({
   subject,
   filter = (tours) => tours,
   showDates = false,
+  offerArrivalNow = false,
   header,
   empty,
   onOpen,
@@ -51,7 +54,12 @@ export function TourList({
         ListHeaderComponent={heldValue ? heldValue.header : header}
         renderItem={({ item }) => (
           <View style={!tours.includes(item) && styles.removed}>
-            <TourCard tour={item} showDate={showDates} onOpen={onOpen} />
+            <TourCard
+              tour={item}
+              showDate={showDates}
+              offerArrivalNow={offerArrivalNow}
+              onOpen={onOpen}
+            />
           </View>
         )}
         empty={empty}

@@ -17,6 +17,7 @@ function SearchResults({ text, onOpen }: { text: string; onOpen: OpenTour }): Re
   return (
     <TourList
       showDates
+      offerArrivalNow
       query={useTourSearch(text)}
       subject="the search results"
       onOpen={onOpen}

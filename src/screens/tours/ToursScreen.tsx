@@ -77,8 +77,7 @@ export function ToursScreen({ navigation, route }: StackScreenProps<'Tours'>): R
         title="Tours"
         subtitle={joinDetails(
           filter === 'followUps' ? 'Follow-ups' : formatDay(date, today),
-          club.name,
-          timezoneLabel,
+          timezoneLabel ?? club.name,
         )}
         onBack={navigation.goBack}
       >

@@ -23,8 +23,8 @@ export interface TourChanges {
   saveChange: (change: TourChange) => Promise<ChangeResult>;
   /** Expects the status that `tour` shows, and offers Undo. */
   changeStatus: (status: TourStatus, change?: TourChange) => Promise<ChangeResult>;
-  /** Moves a later date's tour to now, and marks it arrived. */
-  arriveEarly: () => Promise<ChangeResult>;
+  /** Moves another date's tour to now, and marks it arrived. */
+  arriveNow: () => Promise<ChangeResult>;
   undoChange: (eventId: string) => Promise<ChangeResult>;
   isPending: boolean;
 }
@@ -93,7 +93,7 @@ export function useTourChanges(tour: Tour): TourChanges {
   return {
     saveChange,
     changeStatus,
-    arriveEarly: () => changeStatus('arrived', { startsAt: new Date().toISOString() }),
+    arriveNow: () => changeStatus('arrived', { startsAt: new Date().toISOString() }),
     undoChange,
     isPending: update.isPending || undo.isPending,
   };

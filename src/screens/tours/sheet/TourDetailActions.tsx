@@ -18,7 +18,7 @@ export function TourDetailActions({
   onOpenStep,
   onClose,
 }: TourDetailActionsProps): ReactNode {
-  const { changeStatus, arriveEarly, isPending } = useTourChanges(tour);
+  const { changeStatus, arriveNow, isPending } = useTourChanges(tour);
   const { allowedStatuses, allowedActions } = tour;
   const canArrive = allowedStatuses.includes('arrived');
   const buttonProps = { disabled: isPending, style: styles.button };
@@ -48,12 +48,12 @@ export function TourDetailActions({
             onPress={() => closeWhenSaved(changeStatus('no_show'))}
           />
         )}
-        {allowedActions.includes('arrive_early') && (
+        {!canArrive && allowedActions.includes('arrive_now') && (
           <Button
             {...buttonProps}
             icon="check"
             label="Here now, move to today"
-            onPress={() => closeWhenSaved(arriveEarly())}
+            onPress={() => closeWhenSaved(arriveNow())}
           />
         )}
         {!canArrive && allowedStatuses.includes('completed') && (
