@@ -107,7 +107,7 @@ test('a prospect found on a later date can be marked here now', async () => {
     createTour({
       startsAt: '2027-01-15T16:30:00Z',
       allowedStatuses: ['cancelled'],
-      allowedActions: ['arrive_early'],
+      allowedActions: ['arrive_now'],
     }),
   );
   await launchTours([]);
