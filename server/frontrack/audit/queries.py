@@ -1,18 +1,15 @@
 from datetime import UTC, datetime, time
 from uuid import UUID
 
-from pydantic import TypeAdapter
-from sqlalchemy import exists, select, tuple_
+from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from frontrack.audit.models import AuditEntry
 from frontrack.audit.service import SubjectType
 from frontrack.core.filters import ListFilter
-from frontrack.core.pagination import PAGE_SIZE, decode_cursor, split_page
-from frontrack.core.schemas import Date, Timestamp
+from frontrack.core.pagination import PAGE_SIZE, select_newest_page, split_page
+from frontrack.core.schemas import Date
 from frontrack.staff.models import StaffUser
-
-CURSOR_KEY = TypeAdapter(tuple[Timestamp, UUID])
 
 
 class AuditFilter(ListFilter):
@@ -28,10 +25,8 @@ async def list_audit_entries(
     session: AsyncSession, filters: AuditFilter, page_size: int = PAGE_SIZE
 ) -> tuple[list[AuditEntry], str | None]:
     """Return a page of entries, newest first, and the next cursor."""
-    query = (
-        select(AuditEntry)
-        .order_by(AuditEntry.occurred_at.desc(), AuditEntry.id.desc())
-        .limit(page_size + 1)
+    query = select_newest_page(
+        select(AuditEntry), AuditEntry.occurred_at, AuditEntry.id, filters.cursor, page_size
     )
     if filters.subject_type:
         query = query.where(AuditEntry.subject_type == filters.subject_type)
@@ -45,9 +40,6 @@ async def list_audit_entries(
     if filters.end_date:
         end = datetime.combine(filters.end_date, time.max, UTC)
         query = query.where(AuditEntry.occurred_at <= end)
-    if filters.cursor:
-        last_key = decode_cursor(filters.cursor, CURSOR_KEY)
-        query = query.where(tuple_(AuditEntry.occurred_at, AuditEntry.id) < last_key)
     entries = await session.scalars(query)
     return split_page(entries.all(), lambda entry: (entry.occurred_at, entry.id), page_size)
 

@@ -4,8 +4,7 @@ from dataclasses import dataclass
 from datetime import date, timedelta
 from uuid import UUID
 
-from pydantic import TypeAdapter
-from sqlalchemy import ColumnElement, exists, literal, select, tuple_
+from sqlalchemy import ColumnElement, exists, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from frontrack.auth.principal import Principal
@@ -14,16 +13,13 @@ from frontrack.clubs.models import Club
 from frontrack.core.clock import get_now
 from frontrack.core.errors import NotFoundError
 from frontrack.core.notifications import Topic, publish_club_change
-from frontrack.core.pagination import decode_cursor, split_page
-from frontrack.core.schemas import Timestamp
+from frontrack.core.pagination import select_newest_page, split_page
 from frontrack.doors.models import AccessEvent, AccessResult, Door, DoorFailureReason
 from frontrack.doors.schemas import AccessEventPage, AccessEventResponse
 from frontrack.members.models import Member
 from frontrack.staff.permissions import Permission
 
 STAFF_HISTORY_HOURS = 24
-CURSOR_ADAPTER: TypeAdapter[tuple[Timestamp, UUID]] = TypeAdapter(tuple[Timestamp, UUID])
-SORT_KEY = tuple_(AccessEvent.occurred_at, AccessEvent.id)
 DOOR_NAME = select(Door.name).where(Door.id == AccessEvent.door_id).scalar_subquery()
 
 FAILURE_DETAILS = {
@@ -94,26 +90,22 @@ async def list_events(
     if event_filter.local_date:
         start, end = get_day_range(club, event_filter.local_date)
         conditions += [AccessEvent.occurred_at >= start, AccessEvent.occurred_at < end]
-    if cursor:
-        conditions.append(decode_cursor(cursor, CURSOR_ADAPTER) > SORT_KEY)
 
+    query = select(
+        AccessEvent.id,
+        AccessEvent.door_id,
+        DOOR_NAME.label("door_name"),
+        AccessEvent.club_id,
+        AccessEvent.occurred_at,
+        AccessEvent.kind,
+        AccessEvent.actor_label,
+        AccessEvent.result,
+        AccessEvent.detail,
+        AccessEvent.mode,
+        build_visible_member_id(principal).label("member_id"),
+    ).where(*conditions)
     rows = await session.execute(
-        select(
-            AccessEvent.id,
-            AccessEvent.door_id,
-            DOOR_NAME.label("door_name"),
-            AccessEvent.club_id,
-            AccessEvent.occurred_at,
-            AccessEvent.kind,
-            AccessEvent.actor_label,
-            AccessEvent.result,
-            AccessEvent.detail,
-            AccessEvent.mode,
-            build_visible_member_id(principal).label("member_id"),
-        )
-        .where(*conditions)
-        .order_by(AccessEvent.occurred_at.desc(), AccessEvent.id.desc())
-        .limit(page_size + 1)
+        select_newest_page(query, AccessEvent.occurred_at, AccessEvent.id, cursor, page_size)
     )
     events = [AccessEventResponse.model_validate(row._asdict()) for row in rows]
     items, next_cursor = split_page(events, lambda event: (event.occurred_at, event.id), page_size)

@@ -1,20 +1,17 @@
 from datetime import timedelta
 from uuid import UUID
 
-from pydantic import TypeAdapter
-from sqlalchemy import select, tuple_
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from frontrack.core.clock import get_now
 from frontrack.core.errors import NotFoundError
-from frontrack.core.pagination import PAGE_SIZE, decode_cursor, split_page
-from frontrack.core.schemas import Timestamp
+from frontrack.core.pagination import select_newest_page, split_page
 from frontrack.mail.models import MailJob, MailKind, MailStatus
 
 # A job that is this late has been passed over by many ticks of the worker.
 OVERDUE_THRESHOLD = timedelta(minutes=2)
 RETRYABLE_STATUSES = (MailStatus.PENDING, MailStatus.FAILED)
-CURSOR_ADAPTER = TypeAdapter(tuple[Timestamp, UUID])
 
 
 def enqueue_mail(session: AsyncSession, kind: MailKind, recipient: str, reference_id: UUID) -> None:
@@ -26,13 +23,10 @@ async def list_mail_jobs(
     session: AsyncSession, status: MailStatus | None, cursor: str | None
 ) -> tuple[list[MailJob], str | None]:
     """Return one page of jobs, newest first, and the next cursor."""
-    query = select(MailJob).order_by(MailJob.created_at.desc(), MailJob.id.desc())
+    query = select_newest_page(select(MailJob), MailJob.created_at, MailJob.id, cursor)
     if status:
         query = query.where(MailJob.status == status)
-    if cursor:
-        key = decode_cursor(cursor, CURSOR_ADAPTER)
-        query = query.where(tuple_(MailJob.created_at, MailJob.id) < key)
-    jobs = (await session.scalars(query.limit(PAGE_SIZE + 1))).all()
+    jobs = (await session.scalars(query)).all()
     return split_page(jobs, lambda job: (job.created_at, job.id))
 
 

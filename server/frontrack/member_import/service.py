@@ -1,18 +1,15 @@
 """The steps of an import: upload, check, confirm, and the record of its result."""
 
 import asyncio
-from datetime import datetime
 from uuid import UUID, uuid4
 
-from pydantic import TypeAdapter
-from sqlalchemy import delete, select, tuple_
+from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from frontrack.audit.service import AuditSubject, SubjectType, record_audit_entry
 from frontrack.clubs.models import Club
 from frontrack.core.errors import ConflictError, NotFoundError
-from frontrack.core.pagination import PAGE_SIZE, decode_cursor, split_page
-from frontrack.core.schemas import Timestamp
+from frontrack.core.pagination import select_newest_page, split_page
 from frontrack.member_import.columns import Column
 from frontrack.member_import.models import (
     PENDING_STATUSES,
@@ -32,8 +29,6 @@ from frontrack.staff.models import StaffUser
 
 MAX_FILENAME_LENGTH = 200
 
-cursor_adapter: TypeAdapter[tuple[datetime, UUID]] = TypeAdapter(tuple[Timestamp, UUID])
-
 
 def get_columns(member_import: MemberImport) -> list[Column]:
     return [Column.model_validate(column) for column in member_import.columns]
@@ -51,11 +46,10 @@ def get_summary(member_import: MemberImport) -> ReportSummary | None:
 async def list_imports(
     session: AsyncSession, cursor: str | None
 ) -> tuple[list[MemberImport], str | None]:
-    query = select(MemberImport).order_by(MemberImport.created_at.desc(), MemberImport.id.desc())
-    if cursor:
-        start = decode_cursor(cursor, cursor_adapter)
-        query = query.where(tuple_(MemberImport.created_at, MemberImport.id) < start)
-    rows = (await session.scalars(query.limit(PAGE_SIZE + 1))).unique().all()
+    query = select_newest_page(
+        select(MemberImport), MemberImport.created_at, MemberImport.id, cursor
+    )
+    rows = (await session.scalars(query)).all()
     return split_page(rows, lambda row: (row.created_at, row.id))
 
 

@@ -1,19 +1,15 @@
 """Paging through the rows that accumulate on a member: notes and account actions."""
 
 from typing import Any, TypeVar
-from uuid import UUID
 
-from pydantic import TypeAdapter
-from sqlalchemy import Select, tuple_
+from sqlalchemy import Select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from frontrack.core.pagination import PAGE_SIZE, decode_cursor, split_page
-from frontrack.core.schemas import ApiModel, Timestamp
+from frontrack.core.pagination import select_newest_page, split_page
+from frontrack.core.schemas import ApiModel
 from frontrack.members.models import Member
 
 ModelT = TypeVar("ModelT", bound=ApiModel)
-
-CURSOR_ADAPTER = TypeAdapter(tuple[Timestamp, UUID])
 
 
 async def fetch_history_page(
@@ -23,13 +19,10 @@ async def fetch_history_page(
     member: Member,
     cursor: str | None,
 ) -> tuple[list[ModelT], str | None]:
-    """Return one page and the next cursor.
-
-    `query` takes the parameter member_id, and is in descending order of (created_at, id).
-    """
-    if cursor is not None:
-        sort_key = tuple_(query.selected_columns.created_at, query.selected_columns.id)
-        query = query.where(sort_key < decode_cursor(cursor, CURSOR_ADAPTER))
-    result = await session.execute(query.limit(PAGE_SIZE + 1), {"member_id": member.id})
+    """Return one page, newest first, and the next cursor. `query` takes the parameter member_id."""
+    columns = query.selected_columns
+    result = await session.execute(
+        select_newest_page(query, columns.created_at, columns.id, cursor), {"member_id": member.id}
+    )
     rows, next_cursor = split_page(result.all(), lambda row: (row.created_at, row.id))
     return [item_type.model_validate(row) for row in rows], next_cursor

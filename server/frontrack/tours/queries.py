@@ -13,8 +13,8 @@ from frontrack.auth.principal import Principal
 from frontrack.clubs.local_time import convert_to_instant, get_day_range, get_today
 from frontrack.clubs.models import Club
 from frontrack.core.errors import NotFoundError
-from frontrack.core.pagination import PAGE_SIZE, Page, decode_cursor, split_page
-from frontrack.core.schemas import Date, Timestamp
+from frontrack.core.pagination import PAGE_SIZE, Page, decode_cursor, select_newest_page, split_page
+from frontrack.core.schemas import Date
 from frontrack.members.models import Member
 from frontrack.staff.models import StaffUser
 from frontrack.staff.permissions import Permission
@@ -34,7 +34,6 @@ from frontrack.tours.schemas import (
 from frontrack.tours.undo import find_undoable_change
 
 MAX_PHONE_MATCHES = 3
-START_KEY = TypeAdapter(tuple[Timestamp, UUID])
 FOLLOW_UP_KEY = TypeAdapter(tuple[Date, UUID])
 
 TOURS_QUERY = select(Tour, StaffUser.name).outerjoin(StaffUser)
@@ -106,13 +105,9 @@ async def list_day(
 async def fetch_latest_first(
     session: AsyncSession, principal: Principal, condition: ColumnElement[bool], cursor: str | None
 ) -> Page[TourResponse]:
-    order = (Tour.starts_at.desc(), Tour.id.desc())
     # Selecting only ids lets `condition` be checked in an index, without reading the rejected rows.
-    page_ids = select(Tour.id).where(condition).order_by(*order).limit(PAGE_SIZE + 1)
-    if cursor:
-        key = decode_cursor(cursor, START_KEY)
-        page_ids = page_ids.where(tuple_(Tour.starts_at, Tour.id) < key)
-    query = TOURS_QUERY.where(Tour.id.in_(page_ids)).order_by(*order)
+    page_ids = select_newest_page(select(Tour.id).where(condition), Tour.starts_at, Tour.id, cursor)
+    query = TOURS_QUERY.where(Tour.id.in_(page_ids)).order_by(Tour.starts_at.desc(), Tour.id.desc())
     tours = await fetch_tours(session, principal, query)
     items, next_cursor = split_page(tours, lambda tour: (tour.starts_at, tour.id))
     return Page(items=items, next_cursor=next_cursor)
