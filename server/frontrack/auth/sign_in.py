@@ -3,7 +3,7 @@
 import math
 from datetime import datetime, timedelta
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from frontrack.auth.models import Audience, SignInFailure
@@ -11,6 +11,7 @@ from frontrack.auth.passwords import verify_password
 from frontrack.auth.schemas import SignInRequest
 from frontrack.auth.sessions import IssuedSession, create_not_approved_error, create_session
 from frontrack.core.clock import get_now
+from frontrack.core.database import acquire_advisory_lock
 from frontrack.core.errors import (
     ApiError,
     ErrorCode,
@@ -47,7 +48,7 @@ async def sign_in(
 
 async def lock_email(session: AsyncSession, email: str) -> None:
     """Lock `email` until the transaction ends, whether or not an account has it."""
-    await session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(email, 0))))
+    await acquire_advisory_lock(session, f"email:{email}")
 
 
 async def check_credentials(

@@ -4,7 +4,7 @@ from typing import Any, ClassVar
 from uuid import UUID, uuid4
 
 import asyncpg
-from sqlalchemy import DateTime, Enum, MetaData, NullPool, Text
+from sqlalchemy import DateTime, Enum, MetaData, NullPool, Text, func, select
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
@@ -71,3 +71,8 @@ def create_engine(database_url: str, *, pooled: bool = True) -> AsyncEngine:
 
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:
     return async_sessionmaker(engine, expire_on_commit=False)
+
+
+async def acquire_advisory_lock(session: AsyncSession, name: str) -> None:
+    """Wait for the exclusive lock `name`, and hold it until the transaction ends."""
+    await session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(name, 0))))

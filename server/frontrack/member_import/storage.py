@@ -11,6 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from frontrack.bookings.cancellation import cancel_future_bookings
 from frontrack.bookings.models import Booking
 from frontrack.core.clock import get_now
+from frontrack.core.database import acquire_advisory_lock
 from frontrack.member_import.changes import MemberValues
 from frontrack.member_import.columns import ImportField
 from frontrack.members.models import Member, MemberStatus, Plan
@@ -34,7 +35,7 @@ PlanIds = dict[str, UUID]
 
 async def lock_imports(session: AsyncSession) -> None:
     """Make imports write one at a time, so that none inserts what another just has."""
-    await session.execute(select(func.pg_advisory_xact_lock(func.hashtext("member_import"))))
+    await acquire_advisory_lock(session, "member_import")
 
 
 async def load_plan_ids(session: AsyncSession) -> PlanIds:

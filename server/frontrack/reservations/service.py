@@ -1,12 +1,13 @@
 from datetime import date, datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
 from frontrack.clubs.local_time import convert_to_instant
 from frontrack.clubs.models import Club
+from frontrack.core.database import acquire_advisory_lock
 from frontrack.core.errors import ConflictError
 from frontrack.core.notifications import Topic, publish_club_change
 from frontrack.members.models import Member, MemberStatus
@@ -29,8 +30,7 @@ def match_local_dates(
 
 async def lock_calendar(session: AsyncSession, club_id: UUID) -> None:
     """Serialize the club's overlap checks and the writes after them, until the commit."""
-    lock_key = func.hashtextextended(f"calendar:{club_id}", 0)
-    await session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+    await acquire_advisory_lock(session, f"calendar:{club_id}")
 
 
 async def lock_bookable_member(session: AsyncSession, member_id: UUID) -> Member:

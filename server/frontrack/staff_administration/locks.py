@@ -2,18 +2,19 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import selectinload
 
 from frontrack.auth.sign_in import lock_email
+from frontrack.core.database import acquire_advisory_lock
 from frontrack.core.errors import NotFoundError
 from frontrack.staff.models import StaffUser
 
 
 async def lock_administration(session: AsyncSession) -> None:
     """Serialize admins' changes, for the rules that span rows: the last admin, unique names."""
-    await session.execute(select(func.pg_advisory_xact_lock(func.hashtext("administration"), 0)))
+    await acquire_advisory_lock(session, "administration")
 
 
 async def lock_matching_account(

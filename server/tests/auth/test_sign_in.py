@@ -1,3 +1,4 @@
+import asyncio
 from datetime import datetime, timedelta
 
 import pytest
@@ -5,6 +6,7 @@ import pytest
 from frontrack.auth.models import StaffSession
 from frontrack.auth.passwords import hash_password
 from frontrack.core.clock import get_now
+from frontrack.reservations.service import lock_calendar
 from tests.support.factory import PASSWORD
 
 
@@ -60,3 +62,12 @@ async def test_account_without_access_gets_no_session(anonymous, factory, flag):
 async def test_wrong_password_does_not_reveal_an_unapproved_account(anonymous, factory):
     user = await factory.create_user(approved=False)
     assert (await sign_in(anonymous, user.email, "wrong password")).status_code == 401
+
+
+async def test_email_does_not_name_another_lock(anonymous, session_factory, club):
+    async with session_factory.begin() as session, asyncio.timeout(30):
+        await lock_calendar(session, club.id)
+        credentials = {"email": f"calendar:{club.id}", "password": PASSWORD}
+        response = await anonymous.post("/auth/sign-in", json=credentials)
+
+    assert response.status_code == 401
