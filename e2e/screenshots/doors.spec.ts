@@ -62,6 +62,12 @@ test('Access for staff', async ({ page, context }) => {
   await openTab(page, 'Access');
   await expect(getText(page, 'Last 24 hours')).toBeVisible();
   await captureScreen(page, 'access-staff');
+  await expect(async () => {
+    await scrollFeed(page, 100_000);
+    await expect(getText(page, 'Ask a manager')).toBeInViewport({ timeout: 300 });
+  }).toPass({ intervals: [200] });
+  await captureScreen(page, 'access-staff-history-end');
+  await scrollFeed(page, 0);
   await getButton(page, /^Filter by date/).click();
   await captureScreen(page, 'access-staff-date-filter');
   await closeSheet(page);

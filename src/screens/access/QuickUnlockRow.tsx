@@ -82,7 +82,7 @@ export function QuickUnlockRow({ door }: { door: Door }): ReactNode {
         titleColor={door.online ? 'text' : 'tertiary'}
         detail={statusText}
         detailColor={isOpen ? 'success' : 'secondary'}
-        trailing={renderTrailing()}
+        trailing={<View style={styles.trailing}>{renderTrailing()}</View>}
         style={styles.row}
         pressedStyle={null}
         disabled={disabled}
@@ -114,6 +114,7 @@ const styles = StyleSheet.create({
   // Six doors fit on Home's first screen.
   row: { minHeight: 54, paddingVertical: spacing.sm - 1 },
   open: { backgroundColor: getTint('success').backgroundColor },
-  // A fixed width keeps the door's name from wrapping differently when the text changes.
-  hint: { width: 100, textAlign: 'right' },
+  // One width for every state keeps the row's height, and so the other doors' positions, constant.
+  trailing: { width: '30%', alignItems: 'flex-end' },
+  hint: { textAlign: 'right' },
 });
