@@ -13,6 +13,7 @@ export default defineConfig({
   projects: [
     { name: 'journeys', testDir: 'e2e/journeys' },
     { name: 'screenshots', testDir: 'e2e/screenshots', timeout: 240_000 },
+    { name: 'benchmark', testDir: 'benchmarks/app', timeout: 900_000 },
   ],
   use: {
     baseURL: `http://127.0.0.1:${previewPort}`,
