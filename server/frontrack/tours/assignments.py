@@ -40,6 +40,23 @@ async def require_assignable(session: AsyncSession, club_id: UUID, staff_id: UUI
         )
 
 
+def is_awaiting_assignee(tour: Tour) -> bool:
+    """True for a future tour or an open follow-up: the rows that `unassign_staff_member` locks."""
+    is_future_tour = tour.status == TourStatus.SCHEDULED and tour.starts_at >= get_now()
+    return is_future_tour or tour.follow_up_date is not None
+
+
+async def unassign_if_ineligible(session: AsyncSession, tour: Tour, actor: StaffUser) -> None:
+    """Unassign the locked `tour` when its assignee has lost access since the assignment.
+
+    Skip this call when `is_awaiting_assignee` was true as the row was locked. A deactivation locks
+    the user and then such a tour, so locking the user here could deadlock.
+    """
+    staff_id = tour.assigned_staff_id
+    if staff_id and not await is_assignable(session, tour.club_id, staff_id):
+        apply_change(session, tour, actor, TourEventKind.ASSIGNED, {"assigned_staff_id": None})
+
+
 async def unassign_staff_member(
     session: AsyncSession, staff_id: UUID, club_ids: Collection[UUID], actor: StaffUser
 ) -> None:

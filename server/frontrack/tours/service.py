@@ -15,7 +15,11 @@ from frontrack.core.errors import ConflictError, ErrorCode, InvalidInputError
 from frontrack.core.idempotency import claim_id
 from frontrack.core.notifications import Topic, publish_club_change
 from frontrack.staff.models import StaffUser
-from frontrack.tours.assignments import is_assignable, require_assignable
+from frontrack.tours.assignments import (
+    is_awaiting_assignee,
+    require_assignable,
+    unassign_if_ineligible,
+)
 from frontrack.tours.history import add_event, append_note, apply_change, get_changed_values
 from frontrack.tours.models import Tour, TourEventKind, TourOutcome, TourSource, TourStatus
 from frontrack.tours.queries import create_not_found_error, get_detail, list_history
@@ -77,6 +81,7 @@ async def update_tour(
 ) -> TourDetailResponse:
     tour = await lock_tour(session, principal, tour_id)
     club = principal.get_club(tour.club_id)
+    was_awaiting_assignee = is_awaiting_assignee(tour)
     is_status_change = body.status not in (None, tour.status)
     # The client asks for a status that the tour reached after the client read it: a retry, or a
     # colleague was first. That succeeds, and must not replace the first request's outcome.
@@ -90,6 +95,8 @@ async def update_tour(
         else:
             apply_start_time(session, tour, club, principal.user, body)
             apply_outcome(session, tour, club, principal.user, body)
+    if is_awaiting_assignee(tour) and not was_awaiting_assignee:
+        await unassign_if_ineligible(session, tour, principal.user)
     if body.note and await is_new_note(session, principal, tour, body.note, body.note_id):
         append_note(session, tour, principal.user, body.note)
 
@@ -103,6 +110,7 @@ async def undo_status_change(
     session: AsyncSession, principal: Principal, tour_id: UUID, event_id: UUID
 ) -> TourDetailResponse:
     tour = await lock_tour(session, principal, tour_id)
+    was_awaiting_assignee = is_awaiting_assignee(tour)
     history = await list_history(session, tour.id)
     undoable_change = find_undoable_change(history, principal)
     if undoable_change is None or undoable_change.event_id != event_id:
@@ -116,11 +124,8 @@ async def undo_status_change(
     values |= {"outcome": None, "follow_up_date": None}
     kind = TourEventKind.STATUS_REVERTED
     apply_change(session, tour, principal.user, kind, values, reverted_event_id=event_id)
-    # The assignee may have left the club while the tour was closed.
-    assignee_id = tour.assigned_staff_id
-    if assignee_id and not await is_assignable(session, tour.club_id, assignee_id):
-        unassignment = {"assigned_staff_id": None}
-        apply_change(session, tour, principal.user, TourEventKind.ASSIGNED, unassignment)
+    if not was_awaiting_assignee:
+        await unassign_if_ineligible(session, tour, principal.user)
     return await publish_tour(session, principal, tour)
 
 

@@ -1,13 +1,19 @@
+import asyncio
+
 import pytest
 
+from frontrack.staff_administration.locks import lock_account
 from frontrack.tours.assignments import unassign_staff_member
 from tests.tours.support import (
+    change_status,
     create_follow_up,
     create_tour,
+    get_date,
     get_detail,
     get_invalid_fields,
     get_start,
     patch_tour,
+    undo_change,
 )
 
 
@@ -83,3 +89,36 @@ async def test_unassignment_is_in_the_history(
     await unassign_colleague()
     [event] = (await get_detail(staff_client, tour))["history"]
     assert (event["kind"], event["authorName"]) == ("assigned", "Morgan Ellis")
+
+
+async def test_new_follow_up_is_not_left_with_a_deactivated_assignee(
+    factory, club, colleague, staff_client
+):
+    tour = await create_tour(factory, club, status="arrived", assigned_staff_id=colleague.id)
+    await factory.update(colleague, active=False)
+    follow_up = {"outcome": "undecided", "followUpDate": str(get_date(2))}
+    response = await patch_tour(staff_client, tour, status="completed", **follow_up)
+    assert response.json()["assignedStaffId"] is None
+
+
+async def test_past_tour_moved_to_the_future_is_not_left_with_a_deactivated_assignee(
+    factory, club, colleague, staff_client
+):
+    tour = await create_tour(
+        factory, club, starts_at=get_start(club, -1), assigned_staff_id=colleague.id
+    )
+    await factory.update(colleague, active=False)
+    response = await patch_tour(staff_client, tour, startsAt=get_start(club, 1).isoformat())
+    assert response.json()["assignedStaffId"] is None
+
+
+async def test_undo_of_a_follow_up_does_not_wait_for_a_change_to_its_assignee(
+    factory, session_factory, club, colleague, staff_client
+):
+    tour = await create_tour(factory, club, assigned_staff_id=colleague.id)
+    follow_up = {"outcome": "undecided", "followUpDate": str(get_date(2))}
+    event_id = await change_status(staff_client, tour, "completed", **follow_up)
+    async with session_factory.begin() as session, asyncio.timeout(30):
+        await lock_account(session, colleague.id)
+        response = await undo_change(staff_client, tour, event_id)
+    assert response.status_code == 200
