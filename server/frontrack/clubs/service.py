@@ -4,7 +4,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from frontrack.clubs.models import Club
-from frontrack.core.errors import NotFoundError
+from frontrack.core.rows import get_row
 
 
 async def list_clubs(session: AsyncSession) -> list[Club]:
@@ -13,7 +13,4 @@ async def list_clubs(session: AsyncSession) -> list[Club]:
 
 
 async def get_club(session: AsyncSession, club_id: UUID) -> Club:
-    club = await session.get(Club, club_id)
-    if club is None:
-        raise NotFoundError(f"No club has id {club_id}")
-    return club
+    return await get_row(session, Club, club_id)

@@ -5,8 +5,8 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from frontrack.core.clock import get_now
-from frontrack.core.errors import NotFoundError
 from frontrack.core.pagination import select_newest_page, split_page
+from frontrack.core.rows import get_row
 from frontrack.mail.models import MailJob, MailKind, MailStatus
 
 # A job that is this late has been passed over by many ticks of the worker.
@@ -40,9 +40,7 @@ async def has_overdue_mail(session: AsyncSession) -> bool:
 
 async def retry_mail_job(session: AsyncSession, job_id: UUID) -> MailJob | None:
     """Make the job due now with a new retry period. Return None when it is sent or cancelled."""
-    job = await session.get(MailJob, job_id, with_for_update=True)
-    if job is None:
-        raise NotFoundError(f"Mail job {job_id} does not exist")
+    job = await get_row(session, MailJob, job_id, for_update=True)
     if job.status not in RETRYABLE_STATUSES:
         return None
     job.status = MailStatus.PENDING

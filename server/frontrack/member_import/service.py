@@ -53,17 +53,6 @@ async def list_imports(
     return split_page(rows, lambda row: (row.created_at, row.id))
 
 
-async def get_import(
-    session: AsyncSession, import_id: UUID, *, for_update: bool = False
-) -> MemberImport:
-    member_import = await session.get(
-        MemberImport, import_id, with_for_update={"of": MemberImport} if for_update else None
-    )
-    if member_import is None:
-        raise NotFoundError(f"No import has id {import_id}")
-    return member_import
-
-
 async def get_details_csv(session: AsyncSession, import_id: UUID) -> bytes:
     content = await session.scalar(
         select(MemberImport.details_csv).where(MemberImport.id == import_id)

@@ -5,13 +5,13 @@ from datetime import date
 from uuid import UUID
 
 from sqlalchemy import select
-from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from frontrack.account_actions.service import change_member_status
 from frontrack.audit.service import record_audit_entry
 from frontrack.clubs.service import get_club
 from frontrack.core.notifications import Topic, publish_club_change
+from frontrack.core.rows import require_unique
 from frontrack.members.models import Member, MemberStatus, Plan
 from frontrack.members.service import get_account_state, get_audit_subject
 from frontrack.staff.models import StaffUser
@@ -48,13 +48,10 @@ async def load_audit_values(session: AsyncSession, member: Member) -> dict[str, 
 
 
 async def write_values(session: AsyncSession, member: Member, values: MemberValues) -> None:
-    try:
-        async with session.begin_nested():
-            for name, value in asdict(values).items():
-                setattr(member, name, value)
-            session.add(member)
-    except IntegrityError:
-        raise DuplicateMemberNumberError(values.member_number) from None
+    async with require_unique(session, DuplicateMemberNumberError(values.member_number)):
+        for name, value in asdict(values).items():
+            setattr(member, name, value)
+        session.add(member)
     await publish_club_change(session, Topic.MEMBERS, values.home_club_id)
 
 

@@ -5,13 +5,13 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from sqlalchemy import exists, func, select
-from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import undefer
 
 from frontrack.audit.service import AuditSubject, SubjectType, record_audit_entry
 from frontrack.core.body_limit import MEGABYTE
 from frontrack.core.errors import NotFoundError
+from frontrack.core.rows import require_unique
 from frontrack.members.models import Member, Plan
 from frontrack.staff.models import StaffUser
 
@@ -48,13 +48,6 @@ async def list_plans(session: AsyncSession) -> list[Plan]:
     return list(await session.scalars(select(Plan).order_by(func.lower(Plan.name))))
 
 
-async def get_plan(session: AsyncSession, plan_id: UUID) -> Plan:
-    plan = await session.get(Plan, plan_id)
-    if plan is None:
-        raise NotFoundError(f"No plan has id {plan_id}")
-    return plan
-
-
 async def get_agreement(session: AsyncSession, plan_id: UUID) -> Agreement:
     plan = await session.get(Plan, plan_id, options=[undefer(Plan.agreement_pdf)])
     if plan is None or plan.agreement_filename is None or plan.agreement_pdf is None:
@@ -73,16 +66,13 @@ async def save_plan(
     old_values = {"name": plan.name} if plan else {}
     new_values = {"name": name}
     plan = plan or Plan()
-    try:
-        async with session.begin_nested():
-            plan.name = name
-            if agreement:
-                plan.agreement_filename = sanitize_filename(agreement.filename)
-                plan.agreement_pdf = agreement.content
-                new_values["uploaded_agreement"] = plan.agreement_filename
-            session.add(plan)
-    except IntegrityError:
-        raise DuplicatePlanNameError(name) from None
+    async with require_unique(session, DuplicatePlanNameError(name)):
+        plan.name = name
+        if agreement:
+            plan.agreement_filename = sanitize_filename(agreement.filename)
+            plan.agreement_pdf = agreement.content
+            new_values["uploaded_agreement"] = plan.agreement_filename
+        session.add(plan)
     if new_values != old_values:
         action = "plan_updated" if old_values else "plan_created"
         record_audit_entry(
@@ -98,8 +88,7 @@ def remove_agreement(session: AsyncSession, actor: StaffUser, plan: Plan) -> Non
 
 
 async def delete_plan(session: AsyncSession, actor: StaffUser, plan: Plan) -> None:
-    # The lock makes a concurrent assignment of this plan wait for the deletion.
-    await session.refresh(plan, with_for_update=True)
+    """The caller holds the row lock, which makes a concurrent assignment of `plan` wait."""
     if await session.scalar(select(exists().where(Member.plan_id == plan.id))):
         raise PlanInUseError(plan.name)
     record_audit_entry(session, actor, get_audit_subject(plan), "plan_deleted")

@@ -13,6 +13,7 @@ from tests.doors.support import (
     list_events,
 )
 from tests.support.console import get_field_error, get_text, parse_html
+from tests.support.locks import send_simultaneously
 
 NEW_PATH = "/admin/doors/controllers/new"
 
@@ -133,3 +134,12 @@ async def test_removal_removes_the_doors_and_keeps_their_events(factory, console
     await console.submit(f"{path}/remove")
     assert (await factory.reload(door)).controller_id is None
     assert len(await list_events(factory)) == 1
+
+
+async def test_second_of_two_simultaneous_removals_is_not_found(factory, console, controller):
+    await console.get("/admin/doors")
+    path = f"/admin/doors/controllers/{controller.id}/remove"
+    responses = await send_simultaneously(
+        factory, controller, console.submit(path), console.submit(path)
+    )
+    assert sorted(response.status_code for response in responses) == [200, 404]

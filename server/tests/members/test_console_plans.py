@@ -4,6 +4,7 @@ from frontrack.members.models import Plan
 from frontrack.members.plans import MAX_AGREEMENT_BYTES, sanitize_filename
 from tests.members.rows import PDF_CONTENT, create_plan
 from tests.support.console import get_field_error, get_text
+from tests.support.locks import send_simultaneously
 
 
 async def submit_plan(console, content, filename="Terms.pdf"):
@@ -72,3 +73,11 @@ async def test_plan_with_members_is_not_deleted(factory, console, club):
 )
 def test_filename_is_sanitized(filename, expected):
     assert sanitize_filename(filename) == expected
+
+
+async def test_second_of_two_simultaneous_deletions_is_not_found(factory, console):
+    plan = await create_plan(factory)
+    await console.get("/admin/plans")
+    requests = [console.submit(f"/admin/plans/{plan.id}/delete") for _ in range(2)]
+    responses = await send_simultaneously(factory, plan, *requests)
+    assert sorted(response.status_code for response in responses) == [200, 404]

@@ -1,11 +1,6 @@
 """Simultaneous requests, each in its own committed transaction."""
 
-import asyncio
-
-import pytest
-from sqlalchemy import select, text
-
-from frontrack.tours.models import Tour
+from tests.support.locks import send_simultaneously
 from tests.tours.support import (
     change_status,
     create_follow_up,
@@ -15,37 +10,14 @@ from tests.tours.support import (
     undo_change,
 )
 
-BLOCKED_COUNT_QUERY = text(
-    "SELECT count(*) FROM pg_stat_activity "
-    "WHERE datname = current_database() AND wait_event_type = 'Lock'"
-)
-
-
-@pytest.fixture
-def send_simultaneously(session_factory):
-    """Hold the tour's row lock until every request waits for it, so that they really overlap."""
-
-    async def count_blocked_requests():
-        async with session_factory() as session:
-            return await session.scalar(BLOCKED_COUNT_QUERY)
-
-    async def send(tour, *requests):
-        async with session_factory.begin() as session, asyncio.timeout(10):
-            await session.execute(select(Tour.id).where(Tour.id == tour.id).with_for_update())
-            responses = asyncio.gather(*requests)
-            while await count_blocked_requests() < len(requests):  # noqa: ASYNC110
-                await asyncio.sleep(0.01)
-        return await responses
-
-    return send
-
 
 def get_status_codes(responses):
     return sorted(response.status_code for response in responses)
 
 
-async def test_one_of_two_statuses_wins(tour, staff_client, colleague_client, send_simultaneously):
+async def test_one_of_two_statuses_wins(factory, tour, staff_client, colleague_client):
     responses = await send_simultaneously(
+        factory,
         tour,
         patch_tour(staff_client, tour, status="arrived", expectedStatus="scheduled"),
         patch_tour(colleague_client, tour, status="no_show", expectedStatus="scheduled"),
@@ -54,8 +26,9 @@ async def test_one_of_two_statuses_wins(tour, staff_client, colleague_client, se
     assert get_event_kinds(await get_detail(staff_client, tour)) == ["status_changed"]
 
 
-async def test_same_status_gives_one_undo(tour, staff_client, manager_client, send_simultaneously):
+async def test_same_status_gives_one_undo(factory, tour, staff_client, manager_client):
     responses = await send_simultaneously(
+        factory,
         tour,
         patch_tour(staff_client, tour, status="arrived", expectedStatus="scheduled"),
         patch_tour(manager_client, tour, status="arrived", expectedStatus="scheduled"),
@@ -65,10 +38,11 @@ async def test_same_status_gives_one_undo(tour, staff_client, manager_client, se
 
 
 async def test_two_completions_keep_one_outcome_and_both_notes(
-    tour, staff_client, colleague_client, send_simultaneously
+    factory, tour, staff_client, colleague_client
 ):
     completion = {"status": "completed", "expectedStatus": "scheduled"}
     await send_simultaneously(
+        factory,
         tour,
         patch_tour(staff_client, tour, **completion, outcome="joined", note="Signed up"),
         patch_tour(colleague_client, tour, **completion, outcome="declined", note="Too far"),
@@ -77,11 +51,10 @@ async def test_two_completions_keep_one_outcome_and_both_notes(
     assert get_event_kinds(detail) == ["note_added", "note_added", "status_changed"]
 
 
-async def test_one_of_two_outcomes_wins(
-    factory, club, staff_client, colleague_client, send_simultaneously
-):
+async def test_one_of_two_outcomes_wins(factory, club, staff_client, colleague_client):
     tour = await create_follow_up(factory, club)
     responses = await send_simultaneously(
+        factory,
         tour,
         patch_tour(staff_client, tour, outcome="joined", expectedOutcome="undecided"),
         patch_tour(colleague_client, tour, outcome="declined", expectedOutcome="undecided"),
@@ -89,19 +62,22 @@ async def test_one_of_two_outcomes_wins(
     assert get_status_codes(responses) == [200, 409]
 
 
-async def test_no_note_is_lost(tour, staff_client, send_simultaneously):
+async def test_no_note_is_lost(factory, tour, staff_client):
     notes = [f"Note {index}" for index in range(5)]
-    await send_simultaneously(tour, *(patch_tour(staff_client, tour, note=note) for note in notes))
+    await send_simultaneously(
+        factory, tour, *(patch_tour(staff_client, tour, note=note) for note in notes)
+    )
     detail = await get_detail(staff_client, tour)
     saved_notes = [event["newValues"]["note"] for event in detail["history"]]
     assert (sorted(saved_notes), detail["note"]) == (notes, saved_notes[0])
 
 
 async def test_undo_and_a_later_change_exclude_each_other(
-    tour, staff_client, colleague_client, send_simultaneously
+    factory, tour, staff_client, colleague_client
 ):
     event_id = await change_status(staff_client, tour, "arrived")
     responses = await send_simultaneously(
+        factory,
         tour,
         undo_change(staff_client, tour, event_id),
         patch_tour(colleague_client, tour, status="completed", expectedStatus="arrived"),

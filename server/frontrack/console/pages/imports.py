@@ -12,6 +12,7 @@ from frontrack.console.rendering import create_download_response, redirect_to, r
 from frontrack.console.session import CurrentAdmin
 from frontrack.core.dependencies import DatabaseSession
 from frontrack.core.pagination import Cursor
+from frontrack.core.rows import get_row
 from frontrack.member_import import service
 from frontrack.member_import.columns import (
     ImportField,
@@ -35,7 +36,7 @@ class UploadForm(BaseModel):
 async def provide_import(
     request: Request, session: DatabaseSession, import_id: UUID
 ) -> MemberImport:
-    return await service.get_import(session, import_id, for_update=request.method == "POST")
+    return await get_row(session, MemberImport, import_id, for_update=request.method == "POST")
 
 
 RequestedImport = Annotated[MemberImport, Depends(provide_import)]

@@ -10,6 +10,7 @@ from frontrack.console.forms import Form, parse_form
 from frontrack.console.rendering import create_download_response, redirect_to, render_page
 from frontrack.console.session import CurrentAdmin
 from frontrack.core.dependencies import DatabaseSession
+from frontrack.core.rows import get_row
 from frontrack.core.schemas import Name
 from frontrack.members import plans
 from frontrack.members.models import Plan
@@ -21,10 +22,14 @@ class PlanForm(BaseModel):
     name: Name
 
 
+async def lock_plan(session: AsyncSession, plan_id: UUID) -> Plan:
+    return await get_row(session, Plan, plan_id, for_update=True)
+
+
 async def render_form(
     request: Request, session: AsyncSession, form: Form, plan_id: UUID | None
 ) -> Response:
-    plan = await plans.get_plan(session, plan_id) if plan_id else None
+    plan = await get_row(session, Plan, plan_id) if plan_id else None
     return render_page(
         request, "plans/form.html", status_code=form.status_code, form=form, plan=plan
     )
@@ -75,7 +80,7 @@ async def create_plan(request: Request, admin: CurrentAdmin, session: DatabaseSe
 
 @router.get("/{plan_id}")
 async def show_plan(request: Request, plan_id: UUID, session: DatabaseSession) -> Response:
-    plan = await plans.get_plan(session, plan_id)
+    plan = await get_row(session, Plan, plan_id)
     return await render_form(request, session, Form({"name": plan.name}), plan_id)
 
 
@@ -83,7 +88,7 @@ async def show_plan(request: Request, plan_id: UUID, session: DatabaseSession) -
 async def update_plan(
     request: Request, plan_id: UUID, admin: CurrentAdmin, session: DatabaseSession
 ) -> Response:
-    return await save_form(request, admin, session, await plans.get_plan(session, plan_id))
+    return await save_form(request, admin, session, await lock_plan(session, plan_id))
 
 
 @router.get("/{plan_id}/agreement")
@@ -96,7 +101,7 @@ async def download_agreement(plan_id: UUID, session: DatabaseSession) -> Respons
 async def remove_agreement(
     request: Request, plan_id: UUID, admin: CurrentAdmin, session: DatabaseSession
 ) -> Response:
-    plans.remove_agreement(session, admin.user, await plans.get_plan(session, plan_id))
+    plans.remove_agreement(session, admin.user, await lock_plan(session, plan_id))
     return redirect_to(request, f"/admin/plans/{plan_id}", "The agreement was removed.")
 
 
@@ -104,7 +109,7 @@ async def remove_agreement(
 async def delete_plan(
     request: Request, plan_id: UUID, admin: CurrentAdmin, session: DatabaseSession
 ) -> Response:
-    plan = await plans.get_plan(session, plan_id)
+    plan = await lock_plan(session, plan_id)
     try:
         await plans.delete_plan(session, admin.user, plan)
     except plans.PlanInUseError:

@@ -1,18 +1,15 @@
-from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
 from uuid import UUID
 
 import httpx
 from cryptography import x509
 from cryptography.hazmat.primitives.hashes import SHA256
 from sqlalchemy import select
-from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from frontrack.audit.service import AuditSubject, SubjectType, record_audit_entry
 from frontrack.clubs.service import get_club
-from frontrack.core.errors import NotFoundError
 from frontrack.core.notifications import Topic, publish_club_change
+from frontrack.core.rows import get_row, require_unique
 from frontrack.core.settings import Settings
 from frontrack.doors.administration.forms import ControllerDetails, NewControllerDetails
 from frontrack.doors.deadline import COMMAND_TIMEOUT_SECONDS
@@ -39,13 +36,10 @@ async def list_controllers(session: AsyncSession) -> list[Controller]:
 
 
 async def get_controller(session: AsyncSession, controller_id: UUID) -> Controller:
-    controller = await session.get(Controller, controller_id)
-    if controller is None:
-        raise NotFoundError(f"No controller has id {controller_id}")
-    return controller
+    return await get_row(session, Controller, controller_id)
 
 
-def create_subject(controller: Controller) -> AuditSubject:
+def get_audit_subject(controller: Controller) -> AuditSubject:
     return AuditSubject(SubjectType.CONTROLLER, controller.id, controller.name)
 
 
@@ -68,15 +62,6 @@ async def check_address(url: str, settings: Settings) -> None:
         await resolve_allowed_address(httpx.URL(url), settings)
 
 
-@asynccontextmanager
-async def require_unique_url(session: AsyncSession) -> AsyncIterator[None]:
-    try:
-        async with session.begin_nested():
-            yield
-    except IntegrityError:
-        raise UrlTakenError from None
-
-
 async def create_controller(
     session: AsyncSession, settings: Settings, admin: StaffUser, details: NewControllerDetails
 ) -> Controller:
@@ -86,10 +71,10 @@ async def create_controller(
         **details.model_dump(exclude={"password"}),
         encrypted_password=encrypt_password(settings, details.password),
     )
-    async with require_unique_url(session):
+    async with require_unique(session, UrlTakenError()):
         session.add(controller)
     values = describe_controller(controller) | {"club": club.name}
-    record_audit_entry(session, admin, create_subject(controller), "created", new=values)
+    record_audit_entry(session, admin, get_audit_subject(controller), "created", new=values)
     return controller
 
 
@@ -101,15 +86,14 @@ async def update_controller(
     details: ControllerDetails,
 ) -> None:
     await check_address(details.url, settings)
-    controller = await get_controller(session, controller_id)
-    await session.refresh(controller, with_for_update=True)
+    controller = await get_row(session, Controller, controller_id, for_update=True)
     if details.password is None and any(
         getattr(details, name) != getattr(controller, name) for name in PASSWORD_RECIPIENT_FIELDS
     ):
         raise PasswordRequiredError
 
     old_values = describe_controller(controller)
-    async with require_unique_url(session):
+    async with require_unique(session, UrlTakenError()):
         for name, value in details.model_dump(exclude={"password"}).items():
             setattr(controller, name, value)
         if details.password:
@@ -118,15 +102,17 @@ async def update_controller(
     if details.password:
         new_values["password"] = "replaced"
     if new_values != old_values:
-        subject = create_subject(controller)
+        subject = get_audit_subject(controller)
         record_audit_entry(session, admin, subject, "updated", old=old_values, new=new_values)
 
 
 async def remove_controller(
-    session: AsyncSession, admin: StaffUser, controller: Controller
-) -> None:
+    session: AsyncSession, admin: StaffUser, controller_id: UUID
+) -> Controller:
     """Delete the controller. That removes its doors and keeps their events."""
+    controller = await get_row(session, Controller, controller_id, for_update=True)
     values = describe_controller(controller)
-    record_audit_entry(session, admin, create_subject(controller), "removed", old=values)
+    record_audit_entry(session, admin, get_audit_subject(controller), "removed", old=values)
     await session.delete(controller)
     await publish_club_change(session, Topic.DOORS, controller.club_id)
+    return controller

@@ -6,6 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from frontrack.audit.service import AuditSubject, SubjectType, record_audit_entry
 from frontrack.core.notifications import Topic, publish_club_change
+from frontrack.core.rows import get_row
 from frontrack.core.settings import Settings
 from frontrack.doors.administration.forms import DoorDetails
 from frontrack.doors.deadline import open_driver
@@ -49,7 +50,7 @@ async def list_added_tokens(session: AsyncSession, controller: Controller) -> se
     return {door.controller_token for door in doors}
 
 
-def create_subject(door: Door) -> AuditSubject:
+def get_audit_subject(door: Door) -> AuditSubject:
     return AuditSubject(SubjectType.DOOR, door.id, door.name)
 
 
@@ -66,7 +67,7 @@ async def add_doors(
     allowed_roles: list[Role],
 ) -> None:
     """Add the doors of `modes` after the club's other doors, skipping those already added."""
-    await session.refresh(controller, with_for_update=True)
+    controller = await get_row(session, Controller, controller.id, for_update=True)
     added_tokens = await list_added_tokens(session, controller)
     if not added_tokens:
         controller.event_cursor = event_cursor
@@ -88,7 +89,7 @@ async def add_doors(
         session.add(door)
         await session.flush()
         values = describe_door(door) | {"controller": controller.name}
-        record_audit_entry(session, admin, create_subject(door), "created", new=values)
+        record_audit_entry(session, admin, get_audit_subject(door), "created", new=values)
     await publish_club_change(session, Topic.DOORS, controller.club_id)
 
 
@@ -100,7 +101,7 @@ async def update_door(
         return
     for name, value in new_values.items():
         setattr(door, name, value)
-    subject = create_subject(door)
+    subject = get_audit_subject(door)
     record_audit_entry(session, admin, subject, "updated", old=old_values, new=new_values)
     await publish_club_change(session, Topic.DOORS, door.club_id)
 
@@ -108,5 +109,5 @@ async def update_door(
 async def remove_door(session: AsyncSession, admin: StaffUser, door: Door) -> None:
     """Take the door out of the app. Its events stay, and the controller is not changed."""
     door.controller_id = None
-    record_audit_entry(session, admin, create_subject(door), "removed", old=describe_door(door))
+    record_audit_entry(session, admin, get_audit_subject(door), "removed", old=describe_door(door))
     await publish_club_change(session, Topic.DOORS, door.club_id)

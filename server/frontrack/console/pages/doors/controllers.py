@@ -132,6 +132,5 @@ async def submit_connection_test(
 async def submit_controller_removal(
     request: Request, controller_id: UUID, admin: CurrentAdmin, session: DatabaseSession
 ) -> Response:
-    controller = await get_controller(session, controller_id)
-    await remove_controller(session, admin.user, controller)
+    controller = await remove_controller(session, admin.user, controller_id)
     return redirect_to(request, "/admin/doors", f"{controller.name} and its doors were removed.")
