@@ -55,16 +55,16 @@ async def list_access_events(
 @router.post("/doors/{door_id}/unlock", responses=describe_errors(429))
 async def unlock_door(
     door_id: UUID,
-    body: UnlockRequest,
     principal: CurrentPrincipal,
     session: DatabaseSession,
     settings: AppSettings,
     deadline: CommandDeadline,
+    body: UnlockRequest = UnlockRequest(),  # noqa: B008
 ) -> UnlockCommandResponse:
     """Open the door for 4 s. Every attempt writes an event, also a refused one."""
     # Not filtered by club: an attempt at another club's door is recorded at that club.
     door = await service.get_door(session, door_id)
-    command = await unlock.begin_unlock(session, principal, door, body.club_id)
+    command = await unlock.begin_unlock(session, principal, door, body.club_id or door.club_id)
     # Committing also returns the connection to the pool while the controller is called.
     await session.commit()
     if isinstance(command, ApiError):

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import AliasChoices, Field
 
 from frontrack.core.pagination import Page
 from frontrack.core.schemas import ApiModel
@@ -29,11 +29,14 @@ class DoorResponse(ApiModel):
 
 
 class DoorModeRequest(ApiModel):
-    mode: DoorMode
+    mode: DoorMode = Field(
+        validation_alias=AliasChoices("mode", "persistentMode"),
+        description="Also accepted under the door's own field name, `persistentMode`.",
+    )
 
 
 class UnlockRequest(ApiModel):
-    club_id: UUID = Field(description="The app's active club.")
+    club_id: UUID | None = Field(None, description="The active club; by default the door's club.")
 
 
 class UnlockCommandResponse(ApiModel):

@@ -124,3 +124,9 @@ async def test_other_door_action_keeps_the_stored_mode(factory, poller, door, fa
     fake_door.action = "LockDown"
     await poll_once(poller)
     assert (await factory.reload(door)).persistent_mode == "scheduled"
+
+
+async def test_mode_is_accepted_under_the_field_name_of_the_door(manager_client, door):
+    body = {"persistentMode": "unlocked"}
+    response = await manager_client.patch(f"/doors/{door.id}/mode", json=body)
+    assert response.json()["persistentMode"] == "unlocked"

@@ -154,3 +154,9 @@ async def test_expired_command_gets_no_second_event(
         await poll_once(poller)
         await finish_unlock(session, command, door, staff, UnlockOutcome(pulse_sent=True))
     assert [event.result for event in await list_events(factory)] == ["failed"]
+
+
+@pytest.mark.parametrize("body", [None, {}])
+async def test_active_club_defaults_to_the_club_of_the_door(staff_client, door, body):
+    response = await staff_client.post(f"/doors/{door.id}/unlock", json=body)
+    assert response.json()["status"] == "confirmed"

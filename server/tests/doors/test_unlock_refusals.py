@@ -140,3 +140,10 @@ async def test_fifty_simultaneous_requests_give_exactly_one_pulse(
     assert Counter(response.status_code for response in responses) == {200: 1, 429: 49}
     assert len(fake_door.pulses) == 1
     assert len(await list_events(factory)) == 50
+
+
+async def test_door_of_an_unassigned_club_is_refused_without_a_body(
+    factory, create_client, other_club, door, assert_refused
+):
+    client = await create_client(await factory.create_user(clubs=[other_club]))
+    await assert_refused(await client.post(f"/doors/{door.id}/unlock"), "club_not_assigned")
