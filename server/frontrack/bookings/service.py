@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from frontrack.audit.service import AuditSubject, SubjectType, record_audit_entry
 from frontrack.auth.principal import Principal
 from frontrack.bookings.models import Booking, BookingCategory, BookingStatus
-from frontrack.clubs.local_time import convert_to_local
+from frontrack.clubs.local_time import convert_to_local, match_local_dates
 from frontrack.clubs.models import Club
 from frontrack.core.errors import ConflictError, NotFoundError
 from frontrack.core.notifications import Topic
@@ -20,7 +20,6 @@ from frontrack.reservations.schemas import MEMBER_SUMMARY
 from frontrack.reservations.service import (
     lock_bookable_member,
     lock_calendar,
-    match_local_dates,
     publish_reservation_change,
 )
 from frontrack.staff.models import StaffUser

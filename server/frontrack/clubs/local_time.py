@@ -3,6 +3,9 @@
 from datetime import UTC, date, datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
+from sqlalchemy import ColumnElement
+from sqlalchemy.orm import InstrumentedAttribute
+
 from frontrack.clubs.models import Club
 from frontrack.core.clock import get_now
 
@@ -23,7 +26,9 @@ def convert_to_instant(club: Club, local_date: date, local_time: time = time.min
     return datetime.combine(local_date, local_time, ZoneInfo(club.timezone)).astimezone(UTC)
 
 
-def get_day_range(club: Club, local_date: date) -> tuple[datetime, datetime]:
-    """Return the inclusive start and exclusive end of `local_date`, which may span 23 or 25 h."""
-    next_date = local_date + timedelta(days=1)
-    return convert_to_instant(club, local_date), convert_to_instant(club, next_date)
+def match_local_dates(
+    column: InstrumentedAttribute[datetime], club: Club, first_date: date, day_count: int = 1
+) -> ColumnElement[bool]:
+    """Match the instants of `day_count` dates at the club, each of which may span 23 or 25 h."""
+    end = convert_to_instant(club, first_date + timedelta(days=day_count))
+    return (column >= convert_to_instant(club, first_date)) & (column < end)

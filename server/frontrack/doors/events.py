@@ -8,7 +8,7 @@ from sqlalchemy import ColumnElement, exists, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from frontrack.auth.principal import Principal
-from frontrack.clubs.local_time import get_day_range
+from frontrack.clubs.local_time import match_local_dates
 from frontrack.clubs.models import Club
 from frontrack.core.clock import get_now
 from frontrack.core.errors import NotFoundError
@@ -88,8 +88,7 @@ async def list_events(
         result = literal(event_filter.result, AccessEvent.result.type, literal_execute=True)
         conditions.append(AccessEvent.result == result)
     if event_filter.local_date:
-        start, end = get_day_range(club, event_filter.local_date)
-        conditions += [AccessEvent.occurred_at >= start, AccessEvent.occurred_at < end]
+        conditions.append(match_local_dates(AccessEvent.occurred_at, club, event_filter.local_date))
 
     query = select(
         AccessEvent.id,

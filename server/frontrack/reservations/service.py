@@ -1,12 +1,7 @@
-from datetime import date, datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import InstrumentedAttribute
 
-from frontrack.clubs.local_time import convert_to_instant
-from frontrack.clubs.models import Club
 from frontrack.core.database import acquire_advisory_lock
 from frontrack.core.errors import ConflictError
 from frontrack.core.notifications import Topic, publish_club_change
@@ -18,14 +13,6 @@ class MemberCancelledError(ConflictError):
     def __init__(self, member: Member) -> None:
         super().__init__(f"Member {member.id} has status cancelled")
         self.member = member
-
-
-def match_local_dates(
-    starts_at: InstrumentedAttribute[datetime], club: Club, first_date: date, day_count: int = 1
-) -> ColumnElement[bool]:
-    """Match rows that start on one of `day_count` dates of the club's calendar."""
-    end = convert_to_instant(club, first_date + timedelta(days=day_count))
-    return (starts_at >= convert_to_instant(club, first_date)) & (starts_at < end)
 
 
 async def lock_calendar(session: AsyncSession, club_id: UUID) -> None:

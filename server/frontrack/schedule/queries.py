@@ -6,9 +6,9 @@ from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import with_expression
 
+from frontrack.clubs.local_time import match_local_dates
 from frontrack.clubs.models import Club
 from frontrack.core.errors import NotFoundError
-from frontrack.reservations.service import match_local_dates
 from frontrack.schedule.models import Attendee, ScheduleItem
 
 WITH_BOOKED_COUNT = with_expression(

@@ -10,7 +10,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from frontrack.auth.principal import Principal
-from frontrack.clubs.local_time import convert_to_instant, get_day_range, get_today
+from frontrack.clubs.local_time import (
+    convert_to_instant,
+    get_today,
+    match_local_dates,
+)
 from frontrack.clubs.models import Club
 from frontrack.core.errors import NotFoundError
 from frontrack.core.pagination import PAGE_SIZE, Page, decode_cursor, select_newest_page, split_page
@@ -95,9 +99,8 @@ async def get_detail(
 async def list_day(
     session: AsyncSession, principal: Principal, club: Club, local_date: date
 ) -> list[TourResponse]:
-    start, end = get_day_range(club, local_date)
     query = TOURS_QUERY.where(
-        Tour.club_id == club.id, Tour.starts_at >= start, Tour.starts_at < end
+        Tour.club_id == club.id, match_local_dates(Tour.starts_at, club, local_date)
     )
     return await fetch_tours(session, principal, query.order_by(Tour.starts_at, Tour.id))
 

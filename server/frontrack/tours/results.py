@@ -7,7 +7,10 @@ from typing import Any
 from sqlalchemy import ColumnElement, Row, and_, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from frontrack.clubs.local_time import convert_to_instant, get_day_range, get_today
+from frontrack.clubs.local_time import (
+    get_today,
+    match_local_dates,
+)
 from frontrack.clubs.models import Club
 from frontrack.staff.models import StaffUser
 from frontrack.tours.models import Tour, TourOutcome, TourStatus
@@ -38,12 +41,9 @@ def get_date_range(club: Club, period: ResultsPeriod) -> tuple[date, date]:
 
 
 def match_period(club: Club, period: ResultsPeriod) -> ColumnElement[bool]:
-    start_date, end_date = get_date_range(club, period)
-    _, end = get_day_range(club, end_date)
+    start_date, _ = get_date_range(club, period)
     return and_(
-        Tour.club_id == club.id,
-        Tour.starts_at >= convert_to_instant(club, start_date),
-        Tour.starts_at < end,
+        Tour.club_id == club.id, match_local_dates(Tour.starts_at, club, start_date, period)
     )
 
 

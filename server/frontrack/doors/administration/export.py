@@ -2,14 +2,13 @@
 
 import asyncio
 from collections.abc import Sequence
-from datetime import date
 from typing import Any
 
-from sqlalchemy import ColumnElement, Row, select
+from sqlalchemy import Row, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from frontrack.audit.service import AuditSubject, SubjectType, record_audit_entry
-from frontrack.clubs.local_time import convert_to_local, get_day_range
+from frontrack.clubs.local_time import convert_to_local, match_local_dates
 from frontrack.clubs.models import Club
 from frontrack.clubs.service import get_club
 from frontrack.core.csv_export import build_csv
@@ -32,11 +31,6 @@ async def list_exportable_doors(session: AsyncSession) -> list[Door]:
     return list(await session.scalars(select(Door).order_by(Door.position, Door.name)))
 
 
-def build_range_condition(club: Club, first_date: date, last_date: date) -> ColumnElement[bool]:
-    start, end = get_day_range(club, first_date)[0], get_day_range(club, last_date)[1]
-    return (AccessEvent.occurred_at >= start) & (AccessEvent.occurred_at < end)
-
-
 def render_csv(club: Club, rows: Sequence[Row[*tuple[Any, ...]]]) -> bytes:
     return build_csv(
         HEADINGS,
@@ -53,9 +47,10 @@ async def export_events(
     """Return the events of the club's local dates, oldest first, and audit the export."""
     door = await session.get(Door, request.scope_id)
     club = await get_club(session, door.club_id if door else request.scope_id)
+    day_count = (request.last_date - request.first_date).days + 1
     conditions = (
         await build_scope_condition(session, club, door.id if door else None),
-        build_range_condition(club, request.first_date, request.last_date),
+        match_local_dates(AccessEvent.occurred_at, club, request.first_date, day_count),
     )
     if await session.scalar(
         select(AccessEvent.id).where(*conditions).offset(MAX_EXPORTED_EVENTS).limit(1)
