@@ -43,6 +43,7 @@ Text = Annotated[RawText, StringConstraints(strip_whitespace=True)]
 Line = Annotated[str, StringConstraints(strip_whitespace=True, pattern=r"^[^\x00-\x1f]*$")]
 
 Name = Annotated[Line, StringConstraints(min_length=1, max_length=100)]
+SearchQuery = Annotated[Text, StringConstraints(min_length=2, max_length=100)]
 NoteText = Annotated[Text, StringConstraints(min_length=1, max_length=1000)]
 Email = Annotated[EmailStr, AfterValidator(str.lower)]
 Date = Annotated[date, AfterValidator(require_supported_year)]

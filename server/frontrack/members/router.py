@@ -3,6 +3,7 @@ from fastapi import APIRouter
 from frontrack.auth.dependencies import CurrentPrincipal, require_permission
 from frontrack.core.dependencies import DatabaseSession
 from frontrack.core.pagination import Cursor, Page
+from frontrack.core.schemas import SearchQuery
 from frontrack.members import search
 from frontrack.members.search_results import MemberSearchResult, build_search_result
 from frontrack.staff.permissions import Permission
@@ -14,7 +15,7 @@ router = APIRouter(tags=["members"])
 async def search_members(
     session: DatabaseSession,
     principal: CurrentPrincipal,
-    q: search.SearchQuery,
+    q: SearchQuery,
     cursor: Cursor = None,
 ) -> Page[MemberSearchResult]:
     """Search the user's clubs by any fragment of the name, member number or phone."""

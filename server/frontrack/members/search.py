@@ -10,7 +10,7 @@ from dataclasses import dataclass
 from typing import Annotated, Any
 from uuid import UUID
 
-from pydantic import Field, StringConstraints, TypeAdapter
+from pydantic import Field, TypeAdapter
 from sqlalchemy import (
     ARRAY,
     ColumnElement,
@@ -29,17 +29,14 @@ from sqlalchemy import (
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from frontrack.core.pagination import PAGE_SIZE, decode_cursor, split_page
-from frontrack.core.schemas import RawText, Text
+from frontrack.core.schemas import RawText
 from frontrack.members.models import Member
 
-SearchQuery = Annotated[Text, StringConstraints(min_length=2, max_length=100)]
-
 NATIONAL_PHONE_DIGIT_COUNT = 10
-# Terms hold no punctuation, so they need no LIKE escaping.
 PATTERN_TEMPLATES = {"word_patterns": "% {} %", "prefix_patterns": "% {}%", "patterns": "%{}%"}
 FIRST_SORT_KEY = (0, "", UUID(int=0))
 
-cursor_adapter = TypeAdapter(tuple[Annotated[int, Field(ge=0, le=2)], RawText, UUID])
+CURSOR_ADAPTER = TypeAdapter(tuple[Annotated[int, Field(ge=0, le=2)], RawText, UUID])
 
 
 @dataclass(frozen=True)
@@ -97,6 +94,7 @@ LIST_QUERY = build_page_query(
 
 
 async def split_into_terms(session: AsyncSession, query: str) -> list[str]:
+    """Return the normalized words of `query`. They hold no punctuation, so no LIKE wildcard."""
     words = (await session.execute(WORDS_QUERY, {"query": query})).scalar_one()
     # A typed country code or trunk prefix may be absent from the stored phone number.
     return [
@@ -113,7 +111,7 @@ async def search_members(
     Whole words rank first, then word prefixes, then other fragments; each rank is in name order.
     A query of single characters matches initials. An empty `query` lists every member.
     """
-    rank, text, member_id = decode_cursor(cursor, cursor_adapter) if cursor else FIRST_SORT_KEY
+    rank, text, member_id = decode_cursor(cursor, CURSOR_ADAPTER) if cursor else FIRST_SORT_KEY
     terms = await split_into_terms(session, query)
     if query and not terms:
         return SearchPage([], None, terms)

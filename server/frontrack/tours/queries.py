@@ -1,6 +1,5 @@
 """Reads of one tour and of tour lists."""
 
-import re
 from datetime import date
 from uuid import UUID
 
@@ -20,6 +19,7 @@ from frontrack.core.errors import NotFoundError
 from frontrack.core.pagination import PAGE_SIZE, Page, decode_cursor, select_newest_page, split_page
 from frontrack.core.schemas import Date
 from frontrack.members.models import Member
+from frontrack.members.search import split_into_terms
 from frontrack.staff.models import StaffUser
 from frontrack.staff.permissions import Permission
 from frontrack.tours.assignments import select_assignees
@@ -153,23 +153,13 @@ async def count_pending(session: AsyncSession, club: Club) -> PendingTourCounts:
     return PendingTourCounts.model_validate((await session.execute(query)).one())
 
 
-def split_search_terms(text: str) -> list[str]:
-    """Split a name into its words, or reduce a phone number to the digits of its phone key."""
-    if any(character.isalpha() for character in text):
-        return re.findall(r"[^\W_]+", re.sub("['’ʼ`\u0300-\u036f]", "", text))
-    digits = re.sub("[^0-9]", "", text)[-10:]
-    return [digits] if digits else []
-
-
-async def search(
+async def search_tours(
     session: AsyncSession, principal: Principal, club: Club, text: str, cursor: str | None
 ) -> Page[TourResponse]:
-    terms = split_search_terms(text)
+    terms = await split_into_terms(session, text)
     if not terms:
         return Page(items=[], next_cursor=None)
-    # As a subquery, a pattern is normalized once and not once for each row.
-    patterns = [select(func.normalize_search_text(f"%{term}%")).scalar_subquery() for term in terms]
-    matches = [Tour.search_text.like(pattern) for pattern in patterns]
+    matches = [Tour.search_text.like(f"%{term}%") for term in terms]
     condition = and_(Tour.club_id == club.id, *matches)
     return await fetch_latest_first(session, principal, condition, cursor)
 

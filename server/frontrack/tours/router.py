@@ -8,7 +8,7 @@ from frontrack.clubs.local_time import get_today
 from frontrack.core.dependencies import DatabaseSession
 from frontrack.core.errors import ForbiddenError, describe_errors
 from frontrack.core.pagination import Cursor, Page
-from frontrack.core.schemas import Date
+from frontrack.core.schemas import Date, SearchQuery
 from frontrack.staff.permissions import Permission
 from frontrack.tours import queries, results, service
 from frontrack.tours.schemas import (
@@ -17,7 +17,6 @@ from frontrack.tours.schemas import (
     PendingTourCounts,
     ProspectPhone,
     ResultsPeriod,
-    SearchText,
     TourAssignee,
     TourDetailResponse,
     TourPhoneMatches,
@@ -91,11 +90,11 @@ async def search_tours(
     session: DatabaseSession,
     principal: CurrentPrincipal,
     club: AssignedClub,
-    q: Annotated[SearchText, Query()],
+    q: SearchQuery,
     cursor: Cursor = None,
 ) -> Page[TourResponse]:
     """Find tours on any date by fragments of the prospect's name or phone, latest first."""
-    return await queries.search(session, principal, club, q, cursor)
+    return await queries.search_tours(session, principal, club, q, cursor)
 
 
 @router.get("/clubs/{club_id}/tours/assignees", dependencies=CAN_MANAGE)

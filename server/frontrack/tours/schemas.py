@@ -25,7 +25,6 @@ def require_phone_digits(phone: str) -> str:
 ProspectPhone = Annotated[
     Line, StringConstraints(max_length=30), AfterValidator(require_phone_digits)
 ]
-SearchText = Annotated[Line, StringConstraints(min_length=2, max_length=100)]
 
 
 class CreateTourRequest(ApiModel):
