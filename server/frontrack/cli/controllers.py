@@ -18,5 +18,4 @@ def poll_controllers() -> None:
     """Keep door states, modes and access events current. Runs until it is stopped."""
     settings = load_settings(Settings)
     configure_logging()
-    configure_logging()
     asyncio.run(poll_until_cancelled(settings))
