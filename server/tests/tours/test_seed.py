@@ -4,7 +4,11 @@ import pytest
 
 from dev.server.seed.accounts import seed_accounts
 from dev.server.seed.tours import seed_tours
-from frontrack.clubs.local_time import convert_to_instant, get_day_range, get_today
+from frontrack.clubs.local_time import (
+    convert_to_instant,
+    get_today,
+    match_local_dates,
+)
 from frontrack.core.clock import get_now
 from frontrack.tours.models import Tour, TourEvent
 from tests.tours.support import TODAY
@@ -26,8 +30,8 @@ def run_seed(session_factory, accounts):
 
 
 async def count_scheduled_today(factory, club):
-    start, end = get_day_range(club, get_today(club))
-    is_today = (Tour.club_id == club.id, Tour.starts_at >= start, Tour.starts_at < end)
+    is_today = match_local_dates(Tour.starts_at, club, get_today(club))
+    is_today = (Tour.club_id == club.id, is_today)
     return len(await factory.list_rows(Tour, Tour.status == "scheduled", *is_today))
 
 
