@@ -50,11 +50,10 @@ def describe_error(detail: ErrorDetails) -> str:
     return template.format_map(detail.get("ctx", {}))
 
 
-async def parse_form(request: Request, model_type: type[ModelT]) -> tuple[Form, ModelT | None]:
-    """Validate the posted form. The model is None when the form has errors.
+async def read_form(request: Request, model_type: type[BaseModel]) -> Form:
+    """Read the inputs that are named after the model's Python fields.
 
-    Inputs are named after the model's Python fields. An empty input counts as absent, and a
-    `list` field takes every value of its name.
+    An empty input counts as absent, and a `list` field takes every value of its name.
     """
     submitted = await request.form()
     form = Form()
@@ -63,11 +62,22 @@ async def parse_form(request: Request, model_type: type[ModelT]) -> tuple[Form, 
             form.values[name] = submitted.getlist(name)
         elif str(submitted.get(name, "")).strip():
             form.values[name] = submitted[name]
+    return form
+
+
+def validate_form(form: Form, model_type: type[ModelT]) -> ModelT | None:
+    """Return the model, or None after adding the errors to `form`."""
     try:
-        return form, model_type.model_validate(form.values)
+        return model_type.model_validate(form.values)
     except ValidationError as error:
         names_by_alias = {info.alias: name for name, info in model_type.model_fields.items()}
         for detail in error.errors():
             location = str(detail["loc"][0]) if detail["loc"] else "form"
             form.errors.setdefault(names_by_alias.get(location, location), describe_error(detail))
-        return form, None
+        return None
+
+
+async def parse_form(request: Request, model_type: type[ModelT]) -> tuple[Form, ModelT | None]:
+    """Read and validate the posted form. The model is None when the form has errors."""
+    form = await read_form(request, model_type)
+    return form, validate_form(form, model_type)

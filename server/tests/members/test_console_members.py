@@ -97,6 +97,24 @@ async def test_stale_form_keeps_a_waiver_and_a_status_change(
     assert (member.phone, member.status, member.balance_due_cents) == ("555-0100", "frozen", 1500)
 
 
+async def test_stale_form_keeps_contact_details_that_were_changed_or_cleared(
+    factory, console, member, edit_url, loaded_values
+):
+    await factory.update(member, phone="555-0199", email="")
+    await console.submit(edit_url, loaded_values | {"last_name": "Weber"})
+    member = await factory.reload(member)
+    assert (member.last_name, member.phone, member.email) == ("Weber", "555-0199", "")
+
+
+async def test_stale_form_keeps_a_move_to_another_club(
+    factory, console, other_club, member, edit_url, loaded_values
+):
+    await factory.update(member, home_club_id=other_club.id)
+    await console.submit(edit_url, loaded_values | {"last_name": "Weber"})
+    member = await factory.reload(member)
+    assert (member.last_name, member.home_club_id) == ("Weber", other_club.id)
+
+
 async def test_stale_balance_edit_names_the_stored_balance(
     factory, console, manager_client, member, edit_url, loaded_values
 ):

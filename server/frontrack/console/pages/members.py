@@ -10,7 +10,7 @@ from frontrack.console.forms import Form, parse_form
 from frontrack.console.pages.member_form import (
     MemberForm,
     create_edit_form,
-    merge_concurrent_changes,
+    parse_edit_form,
 )
 from frontrack.console.rendering import redirect_to, render_page
 from frontrack.console.session import CurrentAdmin
@@ -111,10 +111,9 @@ async def update_member(
 ) -> Response:
     member = await load_member(session, member_id, for_update=True)
     member_name = member.full_name
-    form, submitted = await parse_form(request, MemberForm)
+    form, submitted = await parse_edit_form(request, member)
     if submitted:
         await check_references(session, form, submitted)
-        merge_concurrent_changes(form, submitted, member)
     if submitted and not form.errors:
         try:
             await editing.update_member(session, admin.user, member, submitted.build_values())

@@ -9,7 +9,7 @@
 
 {% if clubs %}
 {% call forms.post(form=form, class="stack narrow") %}
-  {% for name in ("loaded_status", "loaded_balance") if name in form.values %}
+  {% for name in form.values if name.startswith("loaded_") %}
   <input type="hidden" name="{{ name }}" value="{{ form.values[name] }}">
   {% endfor %}
   <section class="card stack">
