@@ -1,11 +1,14 @@
 """Form parsing that keeps the submitted values and words each error for an admin."""
 
 from dataclasses import dataclass, field
+from enum import StrEnum
 from typing import TypeVar, get_origin
 
 from fastapi import Request
 from pydantic import BaseModel, ValidationError
 from pydantic_core import ErrorDetails
+
+from frontrack.console.filters import format_identifier
 
 ModelT = TypeVar("ModelT", bound=BaseModel)
 
@@ -39,6 +42,11 @@ class Form:
     @property
     def status_code(self) -> int:
         return 422 if self.errors else 200
+
+
+def list_options(enum_type: type[StrEnum]) -> list[tuple[str, str]]:
+    """Return the (value, label) pairs of a select or a group of choices."""
+    return [(value, format_identifier(value)) for value in enum_type]
 
 
 def describe_error(detail: ErrorDetails) -> str:

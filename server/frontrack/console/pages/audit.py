@@ -4,7 +4,7 @@ from fastapi import APIRouter, Query, Request, Response
 
 from frontrack.audit.queries import AuditFilter, list_actors, list_audit_entries
 from frontrack.audit.service import SubjectType
-from frontrack.console.forms import Form
+from frontrack.console.forms import Form, list_options
 from frontrack.console.rendering import render_page
 from frontrack.core.dependencies import DatabaseSession
 
@@ -22,6 +22,6 @@ async def show_audit_log(
         entries=entries,
         next_cursor=next_cursor,
         form=Form(filters.model_dump(exclude_defaults=True)),
-        type_options=[(value, value.capitalize()) for value in SubjectType],
+        type_options=list_options(SubjectType),
         actor_options=await list_actors(session),
     )

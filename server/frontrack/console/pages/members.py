@@ -5,8 +5,7 @@ from fastapi import APIRouter, Query, Request, Response
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from frontrack.clubs.service import list_clubs
-from frontrack.console.filters import format_identifier
-from frontrack.console.forms import Form, parse_form
+from frontrack.console.forms import ERROR_MESSAGES, Form, list_options, parse_form
 from frontrack.console.pages.member_form import (
     MemberForm,
     create_edit_form,
@@ -25,7 +24,6 @@ from frontrack.members.service import get_member
 router = APIRouter(prefix="/members")
 
 DUPLICATE_NUMBER_MESSAGE = "Another member of this club has this number."
-UNKNOWN_OPTION_MESSAGE = "Choose one of the options."
 
 
 class MemberFilter(ListFilter):
@@ -49,15 +47,15 @@ async def render_form(
         member_name=member_name,
         clubs=[(club.id, club.name) for club in await list_clubs(session)],
         plans=[(plan.id, plan.name) for plan in await list_plans(session)],
-        statuses=[(status, format_identifier(status)) for status in MemberStatus],
+        statuses=list_options(MemberStatus),
     )
 
 
 async def check_references(session: AsyncSession, form: Form, submitted: MemberForm) -> None:
     if submitted.home_club_id not in [club.id for club in await list_clubs(session)]:
-        form.errors["home_club_id"] = UNKNOWN_OPTION_MESSAGE
+        form.errors["home_club_id"] = ERROR_MESSAGES["enum"]
     if submitted.plan_id not in [None, *(plan.id for plan in await list_plans(session))]:
-        form.errors["plan_id"] = UNKNOWN_OPTION_MESSAGE
+        form.errors["plan_id"] = ERROR_MESSAGES["enum"]
 
 
 @router.get("")

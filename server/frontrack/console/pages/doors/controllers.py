@@ -4,7 +4,7 @@ from fastapi import APIRouter, Request, Response
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from frontrack.clubs.service import list_clubs
-from frontrack.console.forms import Form, parse_form
+from frontrack.console.forms import Form, list_options, parse_form
 from frontrack.console.pages.doors.labels import FAILURE_MESSAGES
 from frontrack.console.rendering import redirect_to, render_page
 from frontrack.console.session import CurrentAdmin
@@ -57,7 +57,7 @@ async def render_controller_form(
         controller=controller,
         connection_error=connection_error,
         club_names={club.id: club.name for club in await list_clubs(session)},
-        scheme_options=[(scheme, scheme.capitalize()) for scheme in AuthScheme],
+        scheme_options=list_options(AuthScheme),
     )
 
 

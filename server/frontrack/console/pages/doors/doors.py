@@ -3,8 +3,7 @@ from uuid import UUID
 from fastapi import APIRouter, Request, Response
 
 from frontrack.clubs.service import list_clubs
-from frontrack.console.forms import Form, parse_form
-from frontrack.console.pages.doors.labels import ROLE_OPTIONS
+from frontrack.console.forms import Form, list_options, parse_form
 from frontrack.console.rendering import redirect_to, render_page
 from frontrack.console.session import CurrentAdmin
 from frontrack.core.dependencies import DatabaseSession
@@ -14,6 +13,7 @@ from frontrack.doors.administration.forms import DoorDetails
 from frontrack.doors.models import Door
 from frontrack.doors.poller import is_poller_running
 from frontrack.doors.service import get_door, list_doors
+from frontrack.staff.permissions import Role
 
 router = APIRouter()
 
@@ -25,7 +25,7 @@ def render_door_form(request: Request, form: Form, door: Door) -> Response:
         status_code=form.status_code,
         form=form,
         door=door,
-        role_options=ROLE_OPTIONS,
+        role_options=list_options(Role),
     )
 
 

@@ -1,7 +1,4 @@
 from frontrack.doors.models import DoorFailureReason
-from frontrack.staff.permissions import Role
-
-ROLE_OPTIONS = [(role, role.capitalize()) for role in Role]
 
 FAILURE_MESSAGES = {
     DoorFailureReason.NO_RESPONSE: (

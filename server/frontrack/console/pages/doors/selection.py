@@ -5,8 +5,8 @@ from uuid import UUID
 from fastapi import APIRouter, Request, Response
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from frontrack.console.forms import Form, parse_form
-from frontrack.console.pages.doors.labels import FAILURE_MESSAGES, ROLE_OPTIONS
+from frontrack.console.forms import Form, list_options, parse_form
+from frontrack.console.pages.doors.labels import FAILURE_MESSAGES
 from frontrack.console.rendering import redirect_to, render_page
 from frontrack.console.session import CurrentAdmin
 from frontrack.core.dependencies import AppSettings, DatabaseSession
@@ -51,7 +51,7 @@ async def render_selection(
         door_options=[(door.token, door.name) for door in new_doors if door.supports_pulse],
         unsupported_names=[door.name for door in new_doors if not door.supports_pulse],
         added_names=[door.name for door in doors if door.token in added_tokens],
-        role_options=ROLE_OPTIONS,
+        role_options=list_options(Role),
     )
 
 

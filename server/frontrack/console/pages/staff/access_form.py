@@ -4,13 +4,12 @@ from fastapi import Request, Response
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from frontrack.clubs.service import list_clubs
-from frontrack.console.forms import Form
+from frontrack.console.forms import Form, list_options
 from frontrack.console.rendering import render_page
 from frontrack.staff.permissions import ROLE_PRESETS, Permission, Role
 
 EMAIL_TAKEN_MESSAGE = "Another account already has this email."
 
-ROLE_OPTIONS = [(role, role.capitalize()) for role in Role]
 PERMISSION_GROUPS = {
     "Schedule and bookings": {
         Permission.SCHEDULE_VIEW: "See the schedule",
@@ -49,7 +48,7 @@ async def render_access_form(
         template_name,
         status_code=form.status_code,
         form=form,
-        role_options=ROLE_OPTIONS,
+        role_options=list_options(Role),
         role_presets=ROLE_PRESETS,
         permission_groups=PERMISSION_GROUPS,
         club_options=[(club.id, club.name) for club in await list_clubs(session)],

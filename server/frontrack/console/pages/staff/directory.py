@@ -4,11 +4,11 @@ from typing import Annotated
 from fastapi import APIRouter, Query, Request, Response
 
 from frontrack.clubs.service import list_clubs
-from frontrack.console.forms import Form
-from frontrack.console.pages.staff.access_form import ROLE_OPTIONS
+from frontrack.console.forms import Form, list_options
 from frontrack.console.rendering import render_page
 from frontrack.core.clock import get_now
 from frontrack.core.dependencies import DatabaseSession
+from frontrack.staff.permissions import Role
 from frontrack.staff_administration.directory import (
     StaffFilter,
     has_rejected_requests,
@@ -44,6 +44,6 @@ async def show_staff(
         next_cursor=next_cursor,
         has_rejected_requests=await has_rejected_requests(session),
         form=Form(filters.model_dump(exclude_defaults=True)),
-        role_options=ROLE_OPTIONS,
+        role_options=list_options(Role),
         club_options=[(club.id, club.name) for club in await list_clubs(session)],
     )
