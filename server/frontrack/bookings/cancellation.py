@@ -8,8 +8,8 @@ from frontrack.core.clock import get_now
 from frontrack.core.notifications import Topic, publish_club_change
 
 
-async def cancel_future_bookings(session: AsyncSession, member_id: UUID) -> int:
-    """Cancel every booking of `member_id` that has not started, and return the row count.
+async def cancel_future_bookings(session: AsyncSession, member_id: UUID) -> None:
+    """Cancel every booking of `member_id` that has not started.
 
     The caller holds the member's row lock. A booking that is already checked in stays.
     """
@@ -23,7 +23,5 @@ async def cancel_future_bookings(session: AsyncSession, member_id: UUID) -> int:
         .values(status=BookingStatus.CANCELLED)
         .returning(Booking.club_id)
     )
-    club_ids = result.all()
-    for club_id in set(club_ids):
+    for club_id in set(result):
         await publish_club_change(session, Topic.BOOKINGS, club_id)
-    return len(club_ids)

@@ -8,8 +8,8 @@ from frontrack.core.notifications import Topic, publish_club_change
 from frontrack.schedule.models import Attendee, ScheduleItem
 
 
-async def cancel_future_attendance(session: AsyncSession, member_id: UUID) -> int:
-    """Remove `member_id` from every item that has not started, and return the row count.
+async def cancel_future_attendance(session: AsyncSession, member_id: UUID) -> None:
+    """Remove `member_id` from every item that has not started.
 
     The caller holds the member's row lock. A row that is already checked in stays.
     """
@@ -24,7 +24,5 @@ async def cancel_future_attendance(session: AsyncSession, member_id: UUID) -> in
         .returning(ScheduleItem.club_id)
         .execution_options(synchronize_session=False)
     )
-    club_ids = result.all()
-    for club_id in set(club_ids):
+    for club_id in set(result):
         await publish_club_change(session, Topic.SCHEDULE, club_id)
-    return len(club_ids)
