@@ -31,8 +31,9 @@ def run_seed(session_factory, accounts):
 
 async def count_scheduled_today(factory, club):
     is_today = match_local_dates(Tour.starts_at, club, get_today(club))
-    is_today = (Tour.club_id == club.id, is_today)
-    return len(await factory.list_rows(Tour, Tour.status == "scheduled", *is_today))
+    return len(
+        await factory.list_rows(Tour, Tour.status == "scheduled", Tour.club_id == club.id, is_today)
+    )
 
 
 @pytest.mark.parametrize("local_time", [time(0, 5), time(9, 10), time(23, 59)])
