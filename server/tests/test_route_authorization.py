@@ -9,6 +9,7 @@ from tests.auth.route_cases import CASES as AUTH_CASES
 from tests.doors.route_cases import CASES as DOOR_CASES
 from tests.members.route_cases import CASES as MEMBER_CASES
 from tests.schedule.route_cases import CASES as SCHEDULE_CASES
+from tests.support.api import get_error
 from tests.tours.route_cases import CASES as TOUR_CASES
 
 CASES = [*AUTH_CASES, *ACCOUNT_CASES, *TOUR_CASES, *MEMBER_CASES, *DOOR_CASES, *SCHEDULE_CASES]
@@ -47,7 +48,7 @@ async def test_manager_of_the_club_is_allowed(case, factory, club, manager, mana
 @parametrize_cases(CASES)
 async def test_request_without_token_is_refused(case, factory, club, manager, anonymous):
     response = await send_request(anonymous, case, factory, club, manager)
-    assert (response.status_code, response.json()["code"]) == (401, "invalid_session")
+    assert get_error(response) == (401, "invalid_session")
 
 
 @parametrize_cases(CASES)
@@ -57,14 +58,14 @@ async def test_account_without_access_is_refused(
 ):
     await factory.update(manager, **{flag: False})
     response = await send_request(manager_client, case, factory, club, manager)
-    assert (response.status_code, response.json()["code"]) == (403, "account_not_approved")
+    assert get_error(response) == (403, "account_not_approved")
 
 
 @parametrize_cases([case for case in CASES if case.permission])
 async def test_missing_permission_is_refused(case, factory, club, manager, manager_client):
     await factory.update(manager, permissions=list(set(Permission) - {case.permission}))
     response = await send_request(manager_client, case, factory, club, manager)
-    assert (response.status_code, response.json()["code"]) == (403, "permission_denied")
+    assert get_error(response) == (403, "permission_denied")
 
 
 @parametrize_cases([case for case in CASES if case.other_club_status])

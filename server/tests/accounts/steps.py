@@ -4,15 +4,10 @@ from urllib.parse import parse_qs, urlsplit
 
 from frontrack.audit.models import AuditEntry
 from frontrack.staff.models import StaffUser
-from tests.support.console import parse_html
-from tests.support.factory import PASSWORD
+from tests.support.console import parse_html, read_form_values
 from tests.support.mail import deliver_to_outbox
 
 NEW_PASSWORD = "a brand new password"
-
-
-async def sign_in(client, email, password=PASSWORD):
-    return await client.post("/auth/sign-in", json={"email": email, "password": password})
 
 
 async def request_access(client, email="rosa@example.com", name="Rosa Delgado"):
@@ -60,12 +55,7 @@ async def approve(console, user, club, **values):
 
 async def read_account_form(console, user):
     """Return what the browser would submit from the unchanged edit form."""
-    page = parse_html(await console.get(f"/admin/staff/{user.id}"))
-    form = page.select_one(f"form[action='/admin/staff/{user.id}']")
-    values = {"role": form.select_one("option[selected]")["value"]}
-    for element in form.select("input:not([type=checkbox]), input[checked]"):
-        values.setdefault(element["name"], []).append(element.get("value", "on"))
-    return values
+    return read_form_values(await console.get(f"/admin/staff/{user.id}"))
 
 
 async def edit_account(console, user, **changes):

@@ -15,8 +15,8 @@ from tests.accounts.steps import (
     request_access,
     run_action,
     set_password,
-    sign_in,
 )
+from tests.support.api import get_status_codes, sign_in
 from tests.support.console import get_field_error
 from tests.support.mail import deliver_to_outbox
 
@@ -120,7 +120,7 @@ async def test_unverified_request_cannot_be_approved(anonymous, console, factory
 async def test_only_one_of_two_simultaneous_approvals_applies(console, applicant, club):
     await console.get("/admin/staff")
     responses = await asyncio.gather(*(approve(console, applicant, club) for _ in range(2)))
-    assert sorted(response.status_code for response in responses) == [200, 409]
+    assert get_status_codes(responses) == [200, 409]
 
 
 async def test_rejected_account_cannot_sign_in(anonymous, console, applicant):

@@ -11,8 +11,8 @@ from tests.accounts.steps import (
     read_account_form,
     request_access,
     run_action,
-    sign_in,
 )
+from tests.support.api import sign_in
 from tests.support.console import ConsoleClient, get_field_error, get_text
 
 

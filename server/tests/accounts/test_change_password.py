@@ -1,6 +1,7 @@
 import pytest
 
-from tests.accounts.steps import NEW_PASSWORD, create_reset_link, set_password, sign_in
+from tests.accounts.steps import NEW_PASSWORD, create_reset_link, set_password
+from tests.support.api import sign_in
 from tests.support.factory import PASSWORD
 
 

@@ -4,6 +4,7 @@ import pytest
 
 from frontrack.clubs.models import Club
 from tests.accounts.steps import list_entries, list_row_names
+from tests.support.api import get_status_codes
 from tests.support.console import get_field_error
 
 DETAILS = {"name": "Harbor", "city": "Oslo", "timezone": "Europe/Oslo", "currency": "NOK"}
@@ -34,7 +35,7 @@ async def test_invalid_field_is_named(console, club, field, value, expected_erro
 async def test_simultaneous_submissions_add_one_club(console, factory):
     await console.get("/admin/clubs")
     responses = await asyncio.gather(add_club(console), add_club(console))
-    assert sorted(response.status_code for response in responses) == [200, 422]
+    assert get_status_codes(responses) == [200, 422]
     assert len(await factory.list_rows(Club)) == 1
 
 

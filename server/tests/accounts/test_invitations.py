@@ -13,8 +13,8 @@ from tests.accounts.steps import (
     request_access,
     run_action,
     set_password,
-    sign_in,
 )
+from tests.support.api import sign_in
 from tests.support.console import get_field_error, parse_html
 from tests.support.mail import deliver_to_outbox
 

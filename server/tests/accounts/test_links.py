@@ -19,8 +19,8 @@ from tests.accounts.steps import (
     request_reset,
     run_action,
     set_password,
-    sign_in,
 )
+from tests.support.api import get_status_codes, sign_in
 from tests.support.console import get_field_error, get_text
 from tests.support.mail import deliver_to_outbox
 
@@ -109,7 +109,7 @@ async def test_reused_link_is_refused(anonymous, anonymous_console, staff, link)
 async def test_link_is_consumed_once_by_simultaneous_posts(anonymous_console, link):
     await anonymous_console.get(link)
     responses = await asyncio.gather(*(set_password(anonymous_console, link) for _ in range(4)))
-    assert sorted(response.status_code for response in responses) == [200, 410, 410, 410]
+    assert get_status_codes(responses) == [200, 410, 410, 410]
 
 
 @pytest.mark.parametrize("token", ["", "unknown", "\0", "é" * 500])

@@ -5,6 +5,7 @@ from uvicorn.middleware.proxy_headers import ProxyHeadersMiddleware
 from frontrack.staff_administration.rate_limit import MAX_REQUESTS_PER_ADDRESS, limiter
 from frontrack.staff_administration.self_service import MAX_MAILS_PER_KIND
 from tests.accounts.steps import request_access, request_reset
+from tests.support.api import get_error
 from tests.support.mail import deliver_to_outbox
 
 PROXY_ADDRESS = "127.0.0.2"
@@ -33,7 +34,7 @@ async def exhaust_limit(client):
 async def test_request_above_the_limit_says_when_to_retry(anonymous):
     await exhaust_limit(anonymous)
     response = await request_access(anonymous)
-    assert (response.status_code, response.json()["code"]) == (429, "rate_limited")
+    assert get_error(response) == (429, "rate_limited")
     assert 0 < int(response.headers["Retry-After"]) <= 15 * 60
 
 

@@ -7,11 +7,8 @@ from frontrack.auth.models import StaffSession
 from frontrack.auth.passwords import hash_password
 from frontrack.core.clock import get_now
 from frontrack.reservations.service import lock_calendar
+from tests.support.api import get_error, sign_in
 from tests.support.factory import PASSWORD
-
-
-async def sign_in(client, email, password=PASSWORD):
-    return await client.post("/auth/sign-in", json={"email": email, "password": password})
 
 
 async def test_token_opens_me_with_clubs(anonymous, staff):
@@ -38,7 +35,7 @@ async def test_unknown_email_and_wrong_password_get_the_same_response(anonymous,
 
 async def test_wrong_multibyte_password_is_401(anonymous, staff):
     response = await sign_in(anonymous, staff.email, "密" * 100)
-    assert (response.status_code, response.json()["code"]) == (401, "invalid_credentials")
+    assert get_error(response) == (401, "invalid_credentials")
 
 
 async def test_password_is_compared_past_72_bytes(anonymous, factory):
@@ -55,7 +52,7 @@ async def test_account_without_password_cannot_sign_in(anonymous, factory):
 async def test_account_without_access_gets_no_session(anonymous, factory, flag):
     user = await factory.create_user(**{flag: False})
     response = await sign_in(anonymous, user.email)
-    assert (response.status_code, response.json()["code"]) == (403, "account_not_approved")
+    assert get_error(response) == (403, "account_not_approved")
     assert await factory.list_rows(StaffSession) == []
 
 

@@ -4,7 +4,7 @@ from datetime import timedelta
 
 from frontrack.auth.models import SignInFailure
 from frontrack.core.clock import get_now
-from tests.auth.test_sign_in import sign_in
+from tests.support.api import get_error, sign_in
 
 
 async def fail_sign_in(client, email, attempt_count):
@@ -15,7 +15,7 @@ async def fail_sign_in(client, email, attempt_count):
 async def test_eleventh_attempt_is_limited_even_with_the_right_password(anonymous, staff):
     await fail_sign_in(anonymous, staff.email, 10)
     response = await sign_in(anonymous, staff.email)
-    assert (response.status_code, response.json()["code"]) == (429, "rate_limited")
+    assert get_error(response) == (429, "rate_limited")
     assert 0 < int(response.headers["Retry-After"]) <= 900
 
 

@@ -2,6 +2,7 @@ import httpx
 import pytest
 
 from frontrack.app import create_app
+from tests.support.api import get_error
 
 JSON_HEADERS = {"Content-Type": "application/json"}
 
@@ -18,19 +19,19 @@ JSON_HEADERS = {"Content-Type": "application/json"}
 )
 async def test_invalid_body_is_422_with_field_errors(anonymous, content):
     response = await anonymous.post("/auth/sign-in", content=content, headers=JSON_HEADERS)
-    assert (response.status_code, response.json()["code"]) == (422, "invalid_input")
+    assert get_error(response) == (422, "invalid_input")
     assert response.json()["fieldErrors"]
 
 
 @pytest.mark.parametrize("content", [b"\xff\xfe\xfa", b"[" * 100_000], ids=["binary", "nested"])
 async def test_unparsable_body_is_400(anonymous, content):
     response = await anonymous.post("/auth/sign-in", content=content, headers=JSON_HEADERS)
-    assert (response.status_code, response.json()["code"]) == (400, "bad_request")
+    assert get_error(response) == (400, "bad_request")
 
 
 async def test_body_over_one_megabyte_is_413(anonymous):
     response = await anonymous.post("/auth/sign-in", json={"email": "a" * 1024 * 1024})
-    assert (response.status_code, response.json()["code"]) == (413, "payload_too_large")
+    assert get_error(response) == (413, "payload_too_large")
 
 
 async def test_chunked_body_over_one_megabyte_is_413(anonymous):
@@ -59,11 +60,11 @@ async def test_health_is_503_without_the_database(settings, unused_tcp_port):
     response = await httpx.AsyncClient(transport=httpx.ASGITransport(app)).get(
         "http://localhost/health"
     )
-    assert (response.status_code, response.json()["code"]) == (503, "database_unavailable")
+    assert get_error(response) == (503, "database_unavailable")
 
 
 async def test_health_is_503_when_postgresql_refuses_the_connection(settings, unused_database_url):
     app = create_app(settings.model_copy(update={"database_url": unused_database_url}))
     transport = httpx.ASGITransport(app, raise_app_exceptions=False)
     response = await httpx.AsyncClient(transport=transport).get("http://localhost/health")
-    assert (response.status_code, response.json()["code"]) == (503, "database_unavailable")
+    assert get_error(response) == (503, "database_unavailable")

@@ -12,6 +12,7 @@ from tests.doors.support import (
     get_shared_listener,
     list_events,
 )
+from tests.support.api import get_status_codes
 from tests.support.console import get_field_error, get_text, parse_html
 from tests.support.locks import send_simultaneously
 
@@ -142,4 +143,4 @@ async def test_second_of_two_simultaneous_removals_is_not_found(factory, console
     responses = await send_simultaneously(
         factory, controller, console.submit(path), console.submit(path)
     )
-    assert sorted(response.status_code for response in responses) == [200, 404]
+    assert get_status_codes(responses) == [200, 404]

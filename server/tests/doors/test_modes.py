@@ -15,10 +15,7 @@ from tests.doors.support import (
     poll_once,
     request_mode,
 )
-
-
-def get_error(response):
-    return response.status_code, response.json()["code"]
+from tests.support.api import get_error
 
 
 @pytest.fixture

@@ -11,6 +11,7 @@ from frontrack.app import create_app
 from frontrack.core.clock import get_now
 from frontrack.doors.models import UnlockRateLimit
 from tests.doors.support import create_door, list_events, request_unlock
+from tests.support.api import get_error
 from tests.support.sockets import open_subscribed_socket, receive_close_code
 
 
@@ -19,7 +20,7 @@ def assert_refused(factory, fake, door):
     """Assert a 403 with `code`, one denied event at the door's club, and no controller call."""
 
     async def check(response, code):
-        assert (response.status_code, response.json()["code"]) == (403, code)
+        assert get_error(response) == (403, code)
         [event] = await list_events(factory)
         assert (event.kind, event.result, event.club_id) == ("quick_unlock", "denied", door.club_id)
         assert not fake.operation_counts
@@ -94,7 +95,7 @@ async def test_deactivation_revokes_the_token_and_closes_its_socket(
         await console.submit(f"/admin/staff/{staff.id}/deactivate")
         assert await receive_close_code(socket)
     response = await request_unlock(staff_client, door)
-    assert (response.status_code, response.json()["code"]) == (403, "account_not_approved")
+    assert get_error(response) == (403, "account_not_approved")
     assert not fake.operation_counts
 
 
@@ -106,7 +107,7 @@ async def test_rate_limit_holds_across_workers_and_spares_a_colleague(
     second = await request_unlock(second_worker_client, door)
     third = await request_unlock(manager_client, door)
     assert (first.json()["status"], third.json()["status"]) == ("confirmed", "confirmed")
-    assert (second.status_code, second.json()["code"]) == (429, "rate_limited")
+    assert get_error(second) == (429, "rate_limited")
     assert 1 <= int(second.headers["Retry-After"]) <= 4
     results = [event.result for event in await list_events(factory)]
     assert results == ["granted", "denied", "granted"]

@@ -12,6 +12,7 @@ from frontrack.schedule.models import Attendee
 from frontrack.staff.permissions import Permission
 from tests.members.rows import get_profile, post_action
 from tests.schedule.rows import create_attendee, create_booking, create_item
+from tests.support.api import get_status_codes
 
 
 @pytest.mark.parametrize(
@@ -126,7 +127,7 @@ async def test_one_of_two_simultaneous_full_waivers_succeeds(
         post_action(manager_client, member, "waive_fee", amountCents=2000),
         post_action(other_client, member, "waive_fee", amountCents=2000),
     )
-    assert sorted(response.status_code for response in responses) == [201, 422]
+    assert get_status_codes(responses) == [201, 422]
     assert (await factory.reload(member)).balance_due_cents == 0
 
 

@@ -8,16 +8,7 @@ from frontrack.core.clock import get_now
 from frontrack.members.models import Member
 from tests.members.rows import post_action
 from tests.schedule.rows import create_booking
-from tests.support.console import get_field_error, get_text, parse_html
-
-
-def read_form_values(response):
-    """Return what a browser would submit from the page's form."""
-    form = parse_html(response).select_one("main form")
-    values = {field["name"]: field.get("value", "") for field in form.select("input")}
-    for select in form.select("select"):
-        values[select["name"]] = (select.select_one("[selected]") or select.option)["value"]
-    return values
+from tests.support.console import get_field_error, get_text, parse_html, read_form_values
 
 
 @pytest.fixture

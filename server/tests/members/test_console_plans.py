@@ -3,6 +3,7 @@ import pytest
 from frontrack.members.models import Plan
 from frontrack.members.plans import MAX_AGREEMENT_BYTES, sanitize_filename
 from tests.members.rows import PDF_CONTENT, create_plan
+from tests.support.api import get_status_codes
 from tests.support.console import get_field_error, get_text
 from tests.support.locks import send_simultaneously
 
@@ -80,4 +81,4 @@ async def test_second_of_two_simultaneous_deletions_is_not_found(factory, consol
     await console.get("/admin/plans")
     requests = [console.submit(f"/admin/plans/{plan.id}/delete") for _ in range(2)]
     responses = await send_simultaneously(factory, plan, *requests)
-    assert sorted(response.status_code for response in responses) == [200, 404]
+    assert get_status_codes(responses) == [200, 404]

@@ -9,6 +9,7 @@ from frontrack.core.clock import get_now
 from frontrack.core.pagination import PAGE_SIZE
 from frontrack.notes.models import MemberNote
 from tests.members.rows import create_note, get_profile
+from tests.support.api import get_error
 
 
 async def post_note(client, member, **fields):
@@ -55,7 +56,7 @@ async def test_id_reused_with_another_body_is_a_conflict(staff_client, member):
     note_id = str(uuid4())
     await post_note(staff_client, member, id=note_id)
     response = await post_note(staff_client, member, id=note_id, body="Other text")
-    assert (response.status_code, response.json()["code"]) == (409, "id_conflict")
+    assert get_error(response) == (409, "id_conflict")
 
 
 async def test_author_edit_marks_the_note_as_edited(staff_client, note):
@@ -72,7 +73,7 @@ async def test_edit_without_a_change_is_not_marked(staff_client, note):
 @pytest.mark.parametrize("method", ["PATCH", "DELETE"])
 async def test_author_is_refused_after_24_hours(staff_client, expired_note, method):
     response = await staff_client.request(method, f"/notes/{expired_note.id}", json={"body": "x"})
-    assert (response.status_code, response.json()["code"]) == (409, "edit_window_expired")
+    assert get_error(response) == (409, "edit_window_expired")
 
 
 @pytest.mark.parametrize("method", ["PATCH", "DELETE"])

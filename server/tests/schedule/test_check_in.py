@@ -7,6 +7,7 @@ import time_machine
 
 from frontrack.core.clock import get_now
 from tests.schedule.rows import create_attendee, create_booking, create_item
+from tests.support.api import get_error
 
 
 @pytest.fixture(params=["schedule", "bookings"])
@@ -48,7 +49,7 @@ async def test_undo_clears_the_check_in(create_check_in_url, staff_client):
 
 async def test_check_in_before_the_date_is_refused(create_check_in_url, staff_client):
     response = await staff_client.put(await create_check_in_url(get_now() + timedelta(days=2)))
-    assert (response.status_code, response.json()["code"]) == (409, "invalid_state")
+    assert get_error(response) == (409, "invalid_state")
 
 
 async def test_check_in_opens_before_midnight_for_a_start_just_after(

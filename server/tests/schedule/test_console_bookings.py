@@ -7,6 +7,7 @@ from sqlalchemy.exc import IntegrityError
 from frontrack.bookings.models import Booking
 from frontrack.core.clock import get_now
 from tests.schedule.rows import create_booking
+from tests.support.api import get_status_codes
 from tests.support.console import get_field_error, get_text, parse_html
 
 STARTS_AT = datetime.fromisoformat("2027-03-07T09:00-06:00")
@@ -65,7 +66,7 @@ async def test_same_name_at_another_club_is_accepted(factory, other_club, member
 async def test_simultaneous_requests_book_a_resource_once(submit_form):
     await submit_form(start_date="2027-03-01")
     responses = await asyncio.gather(*(submit_form(start_time=f"09:0{i}") for i in range(8)))
-    assert sorted(response.status_code for response in responses) == [200] + [422] * 7
+    assert get_status_codes(responses) == [200] + [422] * 7
 
 
 async def test_database_refuses_an_overlap(factory, club, member):

@@ -4,6 +4,7 @@ import pytest
 
 from frontrack.schedule.models import Attendee
 from tests.schedule.rows import create_attendee, create_item
+from tests.support.api import get_status_codes
 from tests.support.console import get_text, parse_html
 
 
@@ -57,7 +58,7 @@ async def test_simultaneous_requests_do_not_overfill(factory, club, member, add_
     await add_attendee(member)
     members = [await factory.create_member(club) for _ in range(8)]
     responses = await asyncio.gather(*map(add_attendee, members))
-    assert sorted(response.status_code for response in responses) == [200] + [409] * 7
+    assert get_status_codes(responses) == [200] + [409] * 7
     assert len(await factory.list_rows(Attendee)) == 2
 
 

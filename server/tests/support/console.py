@@ -15,6 +15,20 @@ def get_field_error(response, name):
     return element.text if element else None
 
 
+def read_form_values(response):
+    """Return what a browser would submit from the page's first form that has a field."""
+    form = parse_html(response).select_one("main form:has(.field)")
+    values = {}
+    for element in form.select("input"):
+        if element["type"] != "checkbox":
+            values[element["name"]] = element.get("value", "")
+        elif element.has_attr("checked"):
+            values.setdefault(element["name"], []).append(element.get("value", "on"))
+    for select in form.select("select"):
+        values[select["name"]] = (select.select_one("[selected]") or select.option)["value"]
+    return values
+
+
 class ConsoleClient(httpx.AsyncClient):
     async def submit(self, path, data=None, files=None):
         """POST a form with its CSRF token, and follow the redirect."""

@@ -45,15 +45,6 @@ async def undo_change(client, tour, event_id):
     return await client.post(f"/tours/{tour.id}/undo", json={"eventId": event_id})
 
 
-def get_error(response):
-    return response.status_code, response.json()["code"]
-
-
-def get_invalid_fields(response):
-    assert response.status_code == 422
-    return list(response.json()["fieldErrors"])
-
-
 def get_names(tours):
     return [tour["prospectName"] for tour in tours]
 

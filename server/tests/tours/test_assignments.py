@@ -4,13 +4,13 @@ import pytest
 
 from frontrack.staff_administration.locks import lock_account
 from frontrack.tours.assignments import unassign_staff_member
+from tests.support.api import get_invalid_fields
 from tests.tours.support import (
     change_status,
     create_follow_up,
     create_tour,
     get_date,
     get_detail,
-    get_invalid_fields,
     get_start,
     patch_tour,
     undo_change,

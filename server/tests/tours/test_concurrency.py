@@ -1,5 +1,6 @@
 """Simultaneous requests, each in its own committed transaction."""
 
+from tests.support.api import get_status_codes
 from tests.support.locks import send_simultaneously
 from tests.tours.support import (
     change_status,
@@ -9,10 +10,6 @@ from tests.tours.support import (
     patch_tour,
     undo_change,
 )
-
-
-def get_status_codes(responses):
-    return sorted(response.status_code for response in responses)
 
 
 async def test_one_of_two_statuses_wins(factory, tour, staff_client, colleague_client):

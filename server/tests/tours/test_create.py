@@ -4,7 +4,8 @@ from uuid import uuid4
 import pytest
 
 from frontrack.tours.models import Tour
-from tests.tours.support import get_error, get_event_kinds, get_invalid_fields
+from tests.support.api import get_error, get_invalid_fields
+from tests.tours.support import get_event_kinds
 
 
 @pytest.fixture

@@ -3,13 +3,8 @@ from datetime import datetime
 import pytest
 
 from frontrack.core.pagination import PAGE_SIZE
-from tests.tours.support import (
-    create_follow_up,
-    create_tour,
-    get_invalid_fields,
-    get_names,
-    get_start,
-)
+from tests.support.api import get_invalid_fields
+from tests.tours.support import create_follow_up, create_tour, get_names, get_start
 
 
 @pytest.fixture

@@ -1,6 +1,7 @@
 import pytest
 
-from tests.tours.support import create_follow_up, create_tour, get_error, get_start
+from tests.support.api import get_error
+from tests.tours.support import create_follow_up, create_tour, get_start
 
 
 @pytest.fixture

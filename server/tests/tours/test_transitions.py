@@ -3,15 +3,8 @@ from itertools import permutations
 import pytest
 
 from frontrack.tours.models import TourStatus
-from tests.tours.support import (
-    NOW,
-    create_tour,
-    get_detail,
-    get_error,
-    get_event_kinds,
-    get_start,
-    patch_tour,
-)
+from tests.support.api import get_error
+from tests.tours.support import NOW, create_tour, get_detail, get_event_kinds, get_start, patch_tour
 
 DAY_OFFSETS = {"yesterday": -1, "today": 0, "tomorrow": 1}
 # The tour dates on which each transition is allowed. Every other pair is refused.

@@ -1,12 +1,12 @@
 from datetime import timedelta
 from uuid import uuid4
 
+from tests.support.api import get_error
 from tests.tours.support import (
     NOW,
     change_status,
     create_tour,
     get_detail,
-    get_error,
     get_event_kinds,
     get_start,
     patch_tour,

@@ -5,13 +5,12 @@ from sqlalchemy import delete
 from sqlalchemy.exc import DBAPIError
 
 from frontrack.tours.models import TourEvent, TourStatus
+from tests.support.api import get_error, get_invalid_fields
 from tests.tours.support import (
     create_follow_up,
     create_tour,
     get_detail,
-    get_error,
     get_event_kinds,
-    get_invalid_fields,
     patch_tour,
 )
 
