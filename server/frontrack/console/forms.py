@@ -38,6 +38,8 @@ class Form:
 
     values: dict[str, object] = field(default_factory=dict)
     errors: dict[str, str] = field(default_factory=dict)
+    # The stored values when an edit form was rendered, which it submits as loaded_<name>.
+    loaded_values: dict[str, str] = field(default_factory=dict)
 
     @property
     def status_code(self) -> int:

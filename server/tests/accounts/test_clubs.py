@@ -5,7 +5,7 @@ import pytest
 from frontrack.clubs.models import Club
 from tests.accounts.steps import list_entries, list_row_names
 from tests.support.api import get_status_codes
-from tests.support.console import get_field_error
+from tests.support.console import get_field_error, read_form_values
 
 DETAILS = {"name": "Harbor", "city": "Oslo", "timezone": "Europe/Oslo", "currency": "NOK"}
 
@@ -54,3 +54,12 @@ async def test_edit_is_audited_with_the_changed_values(console, factory, club):
 async def test_edit_cannot_take_the_name_of_another_club(console, club, other_club):
     response = await console.submit(f"/admin/clubs/{club.id}", DETAILS | {"name": "Northgate"})
     assert get_field_error(response, "name") == "Another club already has this name."
+
+
+async def test_stale_form_keeps_a_changed_timezone(console, factory, club):
+    path = f"/admin/clubs/{club.id}"
+    values = read_form_values(await console.get(path))
+    await factory.update(club, timezone="America/Denver")
+    await console.submit(path, values | {"city": "El Paso"})
+    club = await factory.reload(club)
+    assert (club.city, club.timezone) == ("El Paso", "America/Denver")

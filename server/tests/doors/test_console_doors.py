@@ -4,7 +4,7 @@ from frontrack.audit.models import AuditEntry
 from frontrack.core.clock import get_now
 from frontrack.doors.models import Door
 from tests.doors.support import list_events, poll_once
-from tests.support.console import get_field_error, get_text, parse_html
+from tests.support.console import get_field_error, get_text, parse_html, read_form_values
 
 
 @pytest.fixture
@@ -85,6 +85,15 @@ async def test_role_change_is_saved_and_audited(factory, console, door):
     assert (await factory.reload(door)).allowed_roles == ["manager", "operator"]
     [entry] = await factory.list_rows(AuditEntry)
     assert entry.new_values == {"allowed_roles": ["manager", "operator"]}
+
+
+async def test_stale_form_does_not_restore_a_removed_role(factory, console, door):
+    path = f"/admin/doors/{door.id}"
+    values = read_form_values(await console.get(path))
+    await factory.update(door, allowed_roles=["manager"])
+    await console.submit(path, values | {"name": "Gate"})
+    door = await factory.reload(door)
+    assert (door.name, door.allowed_roles) == ("Gate", ["manager"])
 
 
 async def test_door_needs_a_role(console, door):

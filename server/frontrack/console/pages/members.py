@@ -5,11 +5,11 @@ from fastapi import APIRouter, Query, Request, Response
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from frontrack.clubs.service import list_clubs
+from frontrack.console.edit_forms import create_edit_form, parse_edit_form
 from frontrack.console.forms import ERROR_MESSAGES, Form, list_options, parse_form
 from frontrack.console.pages.member_form import (
     MemberForm,
-    create_edit_form,
-    parse_edit_form,
+    get_form_values,
 )
 from frontrack.console.rendering import redirect_to, render_page
 from frontrack.console.session import CurrentAdmin
@@ -100,7 +100,8 @@ async def create_member(
 @router.get("/{member_id}")
 async def show_member(request: Request, member_id: UUID, session: DatabaseSession) -> Response:
     member = await load_member(session, member_id, for_update=False)
-    return await render_form(request, session, create_edit_form(member), member.full_name)
+    form = create_edit_form(get_form_values(member))
+    return await render_form(request, session, form, member.full_name)
 
 
 @router.post("/{member_id}")
@@ -109,7 +110,7 @@ async def update_member(
 ) -> Response:
     member = await load_member(session, member_id, for_update=True)
     member_name = member.full_name
-    form, submitted = await parse_edit_form(request, member)
+    form, submitted = await parse_edit_form(request, MemberForm, get_form_values(member))
     if submitted:
         await check_references(session, form, submitted)
     if submitted and not form.errors:

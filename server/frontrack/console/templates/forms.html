@@ -6,6 +6,9 @@
 <form method="post" class="{{ class }}" novalidate
   {{ {"action": action or none, "data-confirm": confirm, "enctype": "multipart/form-data" if multipart else none} | xmlattr }}>
   <input type="hidden" name="csrf_token" value="{{ csrf_token }}">
+  {% for name, text in (form.loaded_values if form else {}).items() %}
+  <input type="hidden" name="loaded_{{ name }}" value="{{ text }}">
+  {% endfor %}
   {% if form and "form" in form.errors %}{{ ui.alert(form.errors.form, "danger") }}{% endif %}
   {{ caller() }}
 </form>

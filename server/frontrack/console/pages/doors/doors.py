@@ -3,7 +3,8 @@ from uuid import UUID
 from fastapi import APIRouter, Request, Response
 
 from frontrack.clubs.service import list_clubs
-from frontrack.console.forms import Form, list_options, parse_form
+from frontrack.console.edit_forms import create_edit_form, parse_edit_form
+from frontrack.console.forms import Form, list_options
 from frontrack.console.rendering import redirect_to, render_page
 from frontrack.console.session import CurrentAdmin
 from frontrack.core.dependencies import DatabaseSession
@@ -44,7 +45,7 @@ async def show_doors(request: Request, session: DatabaseSession) -> Response:
 @router.get("/{door_id}")
 async def show_door(request: Request, door_id: UUID, session: DatabaseSession) -> Response:
     door = await get_door(session, door_id)
-    return render_door_form(request, Form(describe_door(door)), door)
+    return render_door_form(request, create_edit_form(describe_door(door)), door)
 
 
 @router.post("/{door_id}")
@@ -52,7 +53,7 @@ async def submit_door(
     request: Request, door_id: UUID, admin: CurrentAdmin, session: DatabaseSession
 ) -> Response:
     door = await get_door(session, door_id)
-    form, details = await parse_form(request, DoorDetails)
+    form, details = await parse_edit_form(request, DoorDetails, describe_door(door))
     if details is None:
         return render_door_form(request, form, door)
     await update_door(session, admin.user, door, details)

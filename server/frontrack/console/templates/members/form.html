@@ -9,9 +9,6 @@
 
 {% if clubs %}
 {% call forms.post(form=form, class="stack narrow") %}
-  {% for name in form.values if name.startswith("loaded_") %}
-  <input type="hidden" name="{{ name }}" value="{{ form.values[name] }}">
-  {% endfor %}
   <section class="card stack">
     <h2>Contact</h2>
     <div class="columns">
