@@ -1,3 +1,4 @@
+from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter
@@ -9,7 +10,7 @@ from frontrack.bookings.service import list_day_bookings, set_check_in
 from frontrack.clubs.local_time import get_today
 from frontrack.core.dependencies import DatabaseSession
 from frontrack.core.errors import describe_errors
-from frontrack.core.schemas import Date
+from frontrack.core.schemas import EMPTY_AS_NONE, DateFilter
 from frontrack.staff.permissions import Permission
 
 router = APIRouter(tags=["bookings"], dependencies=[require_permission(Permission.BOOKINGS_VIEW)])
@@ -20,8 +21,8 @@ async def list_bookings(
     session: DatabaseSession,
     principal: CurrentPrincipal,
     club: AssignedClub,
-    date: Date | None = None,
-    category: BookingCategory | None = None,
+    date: DateFilter = None,
+    category: Annotated[BookingCategory | None, EMPTY_AS_NONE] = None,
 ) -> list[BookingResponse]:
     """The bookings that start on a date at the club, in time order, cancelled ones included."""
     rows = await list_day_bookings(session, club, date or get_today(club), category)

@@ -1,5 +1,6 @@
 """The base model and the field types that the API and the console forms share."""
 
+import re
 from datetime import UTC, date, datetime
 from typing import Annotated
 
@@ -7,11 +8,13 @@ from pydantic import (
     AfterValidator,
     AwareDatetime,
     BaseModel,
+    BeforeValidator,
     ConfigDict,
     EmailStr,
     StringConstraints,
 )
 from pydantic.alias_generators import to_camel
+from pydantic_core import PydanticCustomError
 
 MIN_YEAR = 1900
 MAX_YEAR = 2199
@@ -24,6 +27,13 @@ class ApiModel(BaseModel):
         serialize_by_alias=True,
         from_attributes=True,
     )
+
+
+def require_iso_format(value: object) -> object:
+    """Refuse numbers, which pydantic would read as Unix times."""
+    if not re.match("[0-9]{4}-", str(value)):
+        raise PydanticCustomError("date_from_datetime_parsing", "must be in ISO 8601 format")
+    return value
 
 
 def require_supported_year(value: date) -> date:
@@ -46,7 +56,14 @@ Name = Annotated[Line, StringConstraints(min_length=1, max_length=100)]
 SearchQuery = Annotated[Text, StringConstraints(min_length=2, max_length=100)]
 NoteText = Annotated[Text, StringConstraints(min_length=1, max_length=1000)]
 Email = Annotated[EmailStr, AfterValidator(str.lower)]
-Date = Annotated[date, AfterValidator(require_supported_year)]
+Date = Annotated[date, BeforeValidator(require_iso_format), AfterValidator(require_supported_year)]
 Timestamp = Annotated[
-    AwareDatetime, AfterValidator(require_supported_year), AfterValidator(convert_to_utc)
+    AwareDatetime,
+    BeforeValidator(require_iso_format),
+    AfterValidator(require_supported_year),
+    AfterValidator(convert_to_utc),
 ]
+
+# For an optional query parameter, which a client may send as `?date=`.
+EMPTY_AS_NONE = BeforeValidator(lambda value: value or None)
+DateFilter = Annotated[Date | None, EMPTY_AS_NONE]

@@ -7,7 +7,7 @@ from frontrack.auth.dependencies import AssignedClub, CurrentPrincipal, require_
 from frontrack.core.dependencies import AppSettings, DatabaseSession
 from frontrack.core.errors import ApiError, describe_errors
 from frontrack.core.pagination import PAGE_SIZE, Cursor
-from frontrack.core.schemas import Date
+from frontrack.core.schemas import EMPTY_AS_NONE, DateFilter
 from frontrack.doors import events, modes, service, unlock
 from frontrack.doors.deadline import CommandDeadline, DeadlineRoute
 from frontrack.doors.models import AccessResult, Door
@@ -41,9 +41,9 @@ async def list_access_events(
     club: AssignedClub,
     principal: CurrentPrincipal,
     session: DatabaseSession,
-    door_id: Annotated[UUID | None, Query(alias="doorId")] = None,
-    result: AccessResult | None = None,
-    date: Date | None = None,
+    door_id: Annotated[UUID | None, EMPTY_AS_NONE, Query(alias="doorId")] = None,
+    result: Annotated[AccessResult | None, EMPTY_AS_NONE] = None,
+    date: DateFilter = None,
     cursor: Cursor = None,
     limit: Annotated[int, Query(ge=1, le=100)] = PAGE_SIZE,
 ) -> AccessEventPage:

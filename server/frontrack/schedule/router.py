@@ -6,7 +6,7 @@ from frontrack.auth.dependencies import AssignedClub, CurrentPrincipal, require_
 from frontrack.clubs.local_time import get_today
 from frontrack.core.dependencies import DatabaseSession
 from frontrack.core.errors import describe_errors
-from frontrack.core.schemas import Date
+from frontrack.core.schemas import DateFilter
 from frontrack.schedule.attendees import list_roster, set_check_in
 from frontrack.schedule.queries import get_item, list_items
 from frontrack.schedule.schemas import (
@@ -21,7 +21,7 @@ router = APIRouter(tags=["schedule"], dependencies=[require_permission(Permissio
 
 @router.get("/clubs/{club_id}/schedule")
 async def list_schedule(
-    session: DatabaseSession, club: AssignedClub, date: Date | None = None
+    session: DatabaseSession, club: AssignedClub, date: DateFilter = None
 ) -> list[ScheduleItemResponse]:
     """The classes and appointments that start on a date at the club, in time order."""
     items = await list_items(session, club, date or get_today(club))

@@ -8,7 +8,7 @@ from frontrack.clubs.local_time import get_today
 from frontrack.core.dependencies import DatabaseSession
 from frontrack.core.errors import ForbiddenError, describe_errors
 from frontrack.core.pagination import Cursor, Page
-from frontrack.core.schemas import Date, SearchQuery
+from frontrack.core.schemas import DateFilter, SearchQuery
 from frontrack.staff.permissions import Permission
 from frontrack.tours import queries, results, service
 from frontrack.tours.schemas import (
@@ -44,7 +44,7 @@ async def list_tours(
     session: DatabaseSession,
     principal: CurrentPrincipal,
     club: AssignedClub,
-    date: Date | None = None,
+    date: DateFilter = None,
 ) -> list[TourResponse]:
     return await queries.list_day(session, principal, club, date or get_today(club))
 

@@ -87,3 +87,9 @@ async def test_assignee_of_another_club_is_refused(post_tour, factory, other_clu
 )
 async def test_invalid_field_is_named(body, field, post_tour):
     assert get_invalid_fields(await post_tour(**body)) == [field]
+
+
+async def test_unix_time_is_not_a_start_time(club, staff_client):
+    body = {"prospectName": "Priya Raman", "startsAt": 1_800_000_000}
+    response = await staff_client.post(f"/clubs/{club.id}/tours", json=body)
+    assert get_invalid_fields(response) == ["startsAt"]

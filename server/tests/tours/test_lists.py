@@ -42,7 +42,9 @@ async def test_day_of_25_hours_includes_its_last_hour(factory, club, get_list):
     assert len((await get_list(date="2027-11-07")).json()) == 1
 
 
-@pytest.mark.parametrize("date", ["2027-02-30", "tomorrow", "0001-01-01", "9999-12-31", "\x00"])
+@pytest.mark.parametrize(
+    "date", ["2027-02-30", "tomorrow", "86400", "0001-01-01", "9999-12-31", "\x00"]
+)
 async def test_malformed_date_is_refused(date, get_list):
     assert get_invalid_fields(await get_list(date=date)) == ["date"]
 

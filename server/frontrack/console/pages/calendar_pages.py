@@ -6,7 +6,7 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import Depends, Query
-from pydantic import AfterValidator, BaseModel, BeforeValidator, Field
+from pydantic import AfterValidator, BaseModel, Field
 from pydantic_core import PydanticCustomError
 from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -17,7 +17,7 @@ from frontrack.clubs.service import get_club, list_clubs
 from frontrack.console.filters import format_date, format_time
 from frontrack.console.forms import Form
 from frontrack.core.dependencies import DatabaseSession
-from frontrack.core.schemas import Date, Text
+from frontrack.core.schemas import Date, DateFilter, Text
 from frontrack.members.models import Member
 from frontrack.members.search import search_members
 from frontrack.reservations.periods import MAX_DURATION_MINUTES, MIN_DURATION_MINUTES, LocalPeriod
@@ -48,7 +48,7 @@ class MemberChoices:
 async def resolve_calendar_view(
     session: DatabaseSession,
     club_id: UUID | None = None,
-    date: Annotated[Date | None, BeforeValidator(lambda value: value or None)] = None,
+    date: DateFilter = None,
 ) -> CalendarView | None:
     """Default to today at the first club that has members. None when no club exists."""
     has_members = exists().where(Member.home_club_id == Club.id)
