@@ -1,5 +1,6 @@
 """The sign-in gate of the app and the console, with its failure limits."""
 
+import asyncio
 import math
 from datetime import datetime, timedelta
 
@@ -11,7 +12,7 @@ from frontrack.auth.passwords import verify_password
 from frontrack.auth.schemas import SignInRequest
 from frontrack.auth.sessions import IssuedSession, create_not_approved_error, create_session
 from frontrack.core.clock import get_now
-from frontrack.core.database import acquire_advisory_lock
+from frontrack.core.database import POOL_SIZE, acquire_advisory_lock
 from frontrack.core.errors import (
     ApiError,
     ErrorCode,
@@ -26,6 +27,9 @@ FAILURE_WINDOW = timedelta(minutes=15)
 MAX_FAILURES_PER_EMAIL_AND_ADDRESS = 10
 MAX_FAILURES_PER_EMAIL = 100
 
+# A sign-in holds a connection while the password is hashed, so it may use only part of the pool.
+sign_in_semaphore = asyncio.Semaphore(POOL_SIZE // 3)
+
 
 async def sign_in(
     session: AsyncSession,
@@ -35,7 +39,8 @@ async def sign_in(
     audience: Audience,
 ) -> IssuedSession | ApiError:
     """Start a session. A refusal is returned, so that the caller commits the recorded failure."""
-    user = await check_credentials(session, credentials.email, credentials.password, ip_address)
+    async with sign_in_semaphore:
+        user = await check_credentials(session, credentials.email, credentials.password, ip_address)
     if isinstance(user, ApiError):
         return user
     if not user.has_access:

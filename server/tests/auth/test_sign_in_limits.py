@@ -3,8 +3,11 @@ from collections import Counter
 from datetime import timedelta
 
 from frontrack.auth.models import SignInFailure
+from frontrack.auth.sign_in import lock_email
 from frontrack.core.clock import get_now
+from frontrack.core.database import POOL_SIZE
 from tests.support.api import get_error, sign_in
+from tests.support.locks import wait_until_blocked
 
 
 async def fail_sign_in(client, email, attempt_count):
@@ -45,3 +48,13 @@ async def test_email_has_a_ceiling_across_addresses(anonymous, factory, staff):
 async def test_simultaneous_guesses_do_not_exceed_the_limit(anonymous, staff):
     responses = await asyncio.gather(*(sign_in(anonymous, staff.email, "wrong") for _ in range(20)))
     assert Counter(response.status_code for response in responses) == {401: 10, 429: 10}
+
+
+async def test_waiting_sign_ins_leave_connections_for_other_requests(anonymous, factory, staff):
+    async with factory.session_factory.begin() as session:
+        await lock_email(session, staff.email)
+        sign_ins = asyncio.gather(*(sign_in(anonymous, staff.email) for _ in range(2 * POOL_SIZE)))
+        await wait_until_blocked(factory, 1)
+        response = await anonymous.get("/health")
+    await sign_ins
+    assert response.status_code == 200
