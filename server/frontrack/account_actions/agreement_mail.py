@@ -7,7 +7,7 @@ from frontrack.account_actions.models import AccountAction, AccountActionFailure
 from frontrack.clubs.models import Club
 from frontrack.core.notifications import Topic, publish_club_change
 from frontrack.core.settings import Settings
-from frontrack.mail.messages import MailComposer, MailContent, PdfAttachment
+from frontrack.mail.messages import MailComposer, MailContent, PdfAttachment, PermanentMailError
 from frontrack.mail.models import MailJob, MailKind, MailStatus
 from frontrack.mail.service import enqueue_mail
 from frontrack.members.models import Member, Plan
@@ -41,6 +41,7 @@ class AgreementComposer(MailComposer):
         result = await session.execute(
             select(
                 Member.first_name,
+                Member.email,
                 Club.name.label("club_name"),
                 Plan.name.label("plan_name"),
                 Plan.agreement_filename,
@@ -54,6 +55,8 @@ class AgreementComposer(MailComposer):
         row = result.one_or_none()
         if row is None:
             return None
+        if row.email != job.recipient:
+            raise PermanentMailError("The member’s email has changed. Resend it from the app.")
         return MailContent(
             subject=f"Your {row.club_name} membership agreement",
             paragraphs=[

@@ -60,3 +60,10 @@ async def test_action_fails_after_a_permanent_delivery_error(factory, staff_clie
     await post_action(staff_client, member, "resend_agreement")
     await deliver_with_error(factory, PermanentMailError("550 No such user"))
     assert await get_action_result(staff_client, member) == ("failed", "delivery_failed")
+
+
+async def test_mail_is_not_sent_to_a_previous_address(factory, staff_client, member):
+    await post_action(staff_client, member, "resend_agreement")
+    await factory.update(member, email="marcus.webb@example.com")
+    assert await deliver_to_outbox(factory) == []
+    assert await get_action_result(staff_client, member) == ("failed", "delivery_failed")
