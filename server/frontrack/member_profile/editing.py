@@ -59,7 +59,7 @@ async def create_member(session: AsyncSession, actor: StaffUser, values: MemberV
     member = Member()
     await write_values(session, member, values)
     new_values = await load_audit_values(session, member)
-    record_audit_entry(session, actor, get_audit_subject(member), "member_created", new=new_values)
+    record_audit_entry(session, actor, get_audit_subject(member), "created", new=new_values)
     return member
 
 
@@ -77,6 +77,4 @@ async def update_member(
     new_values = await load_audit_values(session, member)
     if new_values != old_values:
         subject = get_audit_subject(member)
-        record_audit_entry(
-            session, actor, subject, "member_updated", old=old_values, new=new_values
-        )
+        record_audit_entry(session, actor, subject, "updated", old=old_values, new=new_values)

@@ -74,7 +74,7 @@ async def save_plan(
             new_values["uploaded_agreement"] = plan.agreement_filename
         session.add(plan)
     if new_values != old_values:
-        action = "plan_updated" if old_values else "plan_created"
+        action = "updated" if old_values else "created"
         record_audit_entry(
             session, actor, get_audit_subject(plan), action, old=old_values, new=new_values
         )
@@ -91,5 +91,5 @@ async def delete_plan(session: AsyncSession, actor: StaffUser, plan: Plan) -> No
     """The caller holds the row lock, which makes a concurrent assignment of `plan` wait."""
     if await session.scalar(select(exists().where(Member.plan_id == plan.id))):
         raise PlanInUseError(plan.name)
-    record_audit_entry(session, actor, get_audit_subject(plan), "plan_deleted")
+    record_audit_entry(session, actor, get_audit_subject(plan), "deleted")
     await session.delete(plan)
