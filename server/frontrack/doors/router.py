@@ -52,7 +52,12 @@ async def list_access_events(
     return await events.list_events(session, principal, club, event_filter, cursor, limit)
 
 
-@router.post("/doors/{door_id}/unlock", responses=describe_errors(429))
+@router.post(
+    "/doors/{door_id}/unlock",
+    responses=describe_errors(429),
+    # A request without a body is accepted, but a generated client should name its active club.
+    openapi_extra={"requestBody": {"required": True}},
+)
 async def unlock_door(
     door_id: UUID,
     principal: CurrentPrincipal,
