@@ -16,5 +16,6 @@ process.env.TZ = 'America/Chicago';
 
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
+  maxWorkers: '100%',
   testTimeout: 30_000,
 };
