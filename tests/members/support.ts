@@ -14,8 +14,11 @@ import { fakeApi } from '../support/fakeApi';
 import { createUser, NOW } from '../support/fixtures';
 
 export function createSearchResult(name: string, id = name): MemberSearchResult {
+  const [firstName = '', lastName = ''] = name.split(' ');
   return {
     id,
+    firstName,
+    lastName,
     name,
     memberNumber: '004217',
     status: 'past_due',

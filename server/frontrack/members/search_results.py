@@ -27,6 +27,8 @@ class MemberHighlights(ApiModel):
 
 class MemberSearchResult(ApiModel):
     id: UUID
+    first_name: str
+    last_name: str
     name: str
     member_number: str
     status: MemberStatus
@@ -64,6 +66,8 @@ def split_at_matches(text: str, terms: list[str]) -> list[TextSegment]:
 def build_search_result(member: Member, home_club: Club, terms: list[str]) -> MemberSearchResult:
     return MemberSearchResult(
         id=member.id,
+        first_name=member.first_name,
+        last_name=member.last_name,
         name=member.full_name,
         member_number=member.member_number,
         status=member.status,

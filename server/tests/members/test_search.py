@@ -154,3 +154,9 @@ async def test_empty_query_lists_the_clubs_in_name_order(session_factory, club, 
         page = await search_members(session, [club.id], "")
 
     assert [member.id for member in page.members] == [member.id for member in members]
+
+
+async def test_result_has_the_first_and_last_name(factory, club, staff_client):
+    await factory.create_member(club, first_name="Ximena", last_name="Quiroga")
+    [item] = (await staff_client.get("/members", params={"q": "ximena"})).json()["items"]
+    assert (item["firstName"], item["lastName"]) == ("Ximena", "Quiroga")
