@@ -1,6 +1,7 @@
 import {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
@@ -22,6 +23,7 @@ import { registerOpenSheet } from './openSheets';
 import { IsInSheetContext } from './surface';
 import { hideToast } from './toast';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 const ANIMATION_CONFIG = { duration: 220 };
 
@@ -34,6 +36,11 @@ export function useDiscardGuard(hasDraft: boolean): void {
     setHasDraft(hasDraft);
     return () => setHasDraft(false);
   }, [hasDraft, setHasDraft]);
+}
+
+// The library's own background is an adjustable control for screen readers.
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
+  return <View style={[style, styles.background]} />;
 }
 
 interface SheetProps {
@@ -54,6 +61,7 @@ export function Sheet({ label, onClose, children }: SheetProps): ReactNode {
   const { height } = useWindowDimensions();
   const [hasDraft, setHasDraft] = useState(false);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  useAnnouncement(label);
 
   const requestClose = (): void => {
     Keyboard.dismiss();
@@ -86,6 +94,8 @@ export function Sheet({ label, onClose, children }: SheetProps): ReactNode {
       <BottomSheetBackdrop
         {...backdropProps}
         accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
         appearsOnIndex={0}
         disappearsOnIndex={-1}
         opacity={0.65}
@@ -113,15 +123,15 @@ export function Sheet({ label, onClose, children }: SheetProps): ReactNode {
       animationConfigs={ANIMATION_CONFIG}
       backdropComponent={renderBackdrop}
       handleComponent={null}
-      backgroundStyle={styles.background}
+      backgroundComponent={SheetBackground}
       // Also called after an unmount, when `onClose` may belong to the next sheet.
       onDismiss={() => modal.current && onClose()}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
           role="dialog"
-          aria-modal
           aria-label={label}
+          onAccessibilityEscape={requestClose}
           style={[styles.dialog, { paddingBottom: insets.bottom + spacing.md }]}
         >
           <Touchable
@@ -155,7 +165,11 @@ export function Sheet({ label, onClose, children }: SheetProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  background: { borderRadius: radius.sheet, backgroundColor: colors.surface },
+  background: {
+    borderRadius: radius.sheet,
+    backgroundColor: colors.surface,
+    pointerEvents: 'none',
+  },
   dialog: { paddingHorizontal: spacing.lg },
   handle: {
     alignSelf: 'center',

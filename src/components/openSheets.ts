@@ -1,13 +1,17 @@
-let openSheetCount = 0;
+import { create } from 'zustand';
+
+const useOpenSheetStore = create<{ count: number }>(() => ({ count: 0 }));
 
 /** Counts a sheet as open until the returned function is called. */
 export function registerOpenSheet(): () => void {
-  openSheetCount += 1;
-  return () => {
-    openSheetCount -= 1;
-  };
+  useOpenSheetStore.setState(({ count }) => ({ count: count + 1 }));
+  return () => useOpenSheetStore.setState(({ count }) => ({ count: count - 1 }));
 }
 
 export function hasOpenSheet(): boolean {
-  return openSheetCount > 0;
+  return useOpenSheetStore.getState().count > 0;
+}
+
+export function useHasOpenSheet(): boolean {
+  return useOpenSheetStore(({ count }) => count > 0);
 }

@@ -1,8 +1,8 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { useStaff } from '../api/staffContext';
+import { SheetHost } from '../components/SheetHost';
 import { SwitchClubScreen } from '../screens/clubs/SwitchClubScreen';
 import { AccountHistoryScreen } from '../screens/members/AccountHistoryScreen';
 import { MemberNotesScreen } from '../screens/members/MemberNotesScreen';
@@ -22,7 +22,7 @@ export function StaffNavigator(): ReactNode {
   const { user, hasPermission } = useStaff();
   return (
     <NavigationContainer theme={navigationTheme}>
-      <BottomSheetModalProvider>
+      <SheetHost>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Tabs" component={MainTabs} />
           <Stack.Screen name="ClubPicker" component={SwitchClubScreen} />
@@ -47,7 +47,7 @@ export function StaffNavigator(): ReactNode {
             </Stack.Group>
           )}
         </Stack.Navigator>
-      </BottomSheetModalProvider>
+      </SheetHost>
     </NavigationContainer>
   );
 }

@@ -1,8 +1,15 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  isHiddenFromAccessibility,
+  render,
+  screen,
+} from '@testing-library/react-native';
 import { useState } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Text } from 'react-native';
 
 import { Sheet, useDiscardGuard } from '../../src/components/Sheet';
+import { SheetHost } from '../../src/components/SheetHost';
 import { TextField } from '../../src/components/TextField';
 
 function NoteForm() {
@@ -20,9 +27,12 @@ function pressButton(name: string) {
 
 beforeEach(() => {
   render(
-    <Sheet label="Add note" onClose={onClose}>
-      <NoteForm />
-    </Sheet>,
+    <SheetHost>
+      <Text>Profile</Text>
+      <Sheet label="Add note" onClose={onClose}>
+        <NoteForm />
+      </Sheet>
+    </SheetHost>,
   );
 });
 
@@ -44,5 +54,14 @@ test('the sheet closes when the user discards typed text', () => {
   fireEvent.changeText(screen.getByLabelText('Note'), 'Call back');
   pressButton('Close');
   pressButton('Discard');
+  expect(onClose).toHaveBeenCalled();
+});
+
+test('screen readers cannot reach the screen behind the sheet', () => {
+  expect(isHiddenFromAccessibility(screen.getByText('Profile', { hidden: true }))).toBe(true);
+});
+
+test('VoiceOver’s escape gesture closes the sheet', () => {
+  fireEvent(screen.getByLabelText('Add note'), 'accessibilityEscape');
   expect(onClose).toHaveBeenCalled();
 });
