@@ -4,6 +4,7 @@ import {
   type BottomSheetBackgroundProps,
   BottomSheetModal,
   BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import {
   createContext,
@@ -24,6 +25,7 @@ import { IsInSheetContext } from './surface';
 import { hideToast } from './toast';
 import { Touchable } from './Touchable';
 import { useAnnouncement } from './useAnnouncement';
+import { useFocusedFieldScroll } from './useFocusedFieldScroll';
 
 const ANIMATION_CONFIG = { duration: 220 };
 
@@ -57,6 +59,9 @@ interface SheetProps {
 /** A bottom sheet that is open while it is mounted. */
 export function Sheet({ label, onClose, children }: SheetProps): ReactNode {
   const modal = useRef<BottomSheetModal>(null);
+  const scrollView = useRef<BottomSheetScrollViewMethods>(null);
+  const content = useRef<View>(null);
+  const scrollToFocusedField = useFocusedFieldScroll(scrollView, content);
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const [hasDraft, setHasDraft] = useState(false);
@@ -75,6 +80,8 @@ export function Sheet({ label, onClose, children }: SheetProps): ReactNode {
   });
 
   useEffect(() => {
+    // The sheet would open behind a keyboard that belongs to the screen.
+    Keyboard.dismiss();
     modal.current?.present();
     // An earlier toast would cover the sheet's main button.
     hideToast();
@@ -127,8 +134,14 @@ export function Sheet({ label, onClose, children }: SheetProps): ReactNode {
       // Also called after an unmount, when `onClose` may belong to the next sheet.
       onDismiss={() => modal.current && onClose()}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <BottomSheetScrollView
+        ref={scrollView}
+        keyboardShouldPersistTaps="handled"
+        onLayout={scrollToFocusedField}
+        onContentSizeChange={scrollToFocusedField}
+      >
         <View
+          ref={content}
           role="dialog"
           aria-label={label}
           onAccessibilityEscape={requestClose}

@@ -6,7 +6,7 @@ import {
   screen,
 } from '@testing-library/react-native';
 import { useState } from 'react';
-import { BackHandler, Text } from 'react-native';
+import { BackHandler, Keyboard, ScrollView, Text, TextInput } from 'react-native';
 
 import { Sheet, useDiscardGuard } from '../../src/components/Sheet';
 import { SheetHost } from '../../src/components/SheetHost';
@@ -20,6 +20,7 @@ function NoteForm() {
 
 const onClose = jest.fn();
 const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
 
 function pressButton(name: string) {
   fireEvent.press(screen.getByRole('button', { name }));
@@ -64,4 +65,16 @@ test('screen readers cannot reach the screen behind the sheet', () => {
 test('VoiceOver’s escape gesture closes the sheet', () => {
   fireEvent(screen.getByLabelText('Add note'), 'accessibilityEscape');
   expect(onClose).toHaveBeenCalled();
+});
+
+test('opening the sheet dismisses the screen’s keyboard', () => {
+  expect(dismissKeyboard).toHaveBeenCalled();
+});
+
+test('a sheet that shrinks above the keyboard scrolls to the focused field and its label', () => {
+  const focusedInput = { measureLayout: (_content, reportLayout) => reportLayout(0, 400) };
+  jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValueOnce(focusedInput);
+  jest.spyOn(Keyboard, 'isVisible').mockReturnValueOnce(true);
+  fireEvent(screen.getByLabelText('Add note'), 'layout');
+  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 360, animated: false });
 });

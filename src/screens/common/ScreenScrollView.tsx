@@ -8,6 +8,8 @@ import { useContentPadding, useRefreshControl } from './scrolling';
 export function ScreenScrollView({ children }: { children: ReactNode }): ReactNode {
   return (
     <ScrollView
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
       refreshControl={useRefreshControl()}
       contentContainerStyle={[useContentPadding(), { gap: spacing.md }]}
     >

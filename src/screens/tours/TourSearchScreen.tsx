@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { Keyboard } from 'react-native';
 
 import { useStaff } from '../../api/staffContext';
 import { MIN_SEARCH_LENGTH, useTourSearch } from '../../api/tours';
@@ -37,10 +36,6 @@ export function TourSearchScreen({ navigation }: StackScreenProps<'TourSearch'>)
   const subtitle = joinDetails(club.name, useTimezoneLabel());
   const [text, setText] = useState('');
   const { openTour, tourSheet } = useTourSheet();
-  const openResult: OpenTour = (tour, step) => {
-    Keyboard.dismiss();
-    openTour(tour, step);
-  };
   return (
     <Screen
       header={
@@ -56,7 +51,7 @@ export function TourSearchScreen({ navigation }: StackScreenProps<'TourSearch'>)
       }
     >
       {[...text].length >= MIN_SEARCH_LENGTH ? (
-        <SearchResults key={text} text={text} onOpen={openResult} />
+        <SearchResults key={text} text={text} onOpen={openTour} />
       ) : (
         <EmptyState
           icon="magnify"

@@ -114,6 +114,7 @@ export function TourFields({
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint={onSubmit ? 'done' : 'next'}
+        submitBehavior="submit"
         onChangeText={(name) => updateDraft({ name })}
         onSubmitEditing={() => (onSubmit ? onSubmit() : phoneField.current?.focus())}
       />
