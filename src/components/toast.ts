@@ -1,5 +1,5 @@
 import * as Haptics from 'expo-haptics';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 import { hasOpenSheet } from './openSheets';
@@ -20,7 +20,8 @@ function showToast(kind: ToastKind, content: ToastContent): void {
   const isOverForm = (kind === 'error' || kind === 'offline') && hasOpenSheet();
   Toast.show({
     type: 'message',
-    position: isOverForm ? 'top' : 'bottom',
+    // The library moves a toast above the keyboard only on iOS.
+    position: isOverForm || Keyboard.isVisible() ? 'top' : 'bottom',
     visibilityTime: content.action || content.detail ? ACTION_VISIBILITY_MS : VISIBILITY_MS,
     props: { kind, ...content },
   });

@@ -7,10 +7,12 @@ import {
 } from '@testing-library/react-native';
 import { useState } from 'react';
 import { BackHandler, Keyboard, ScrollView, Text, TextInput } from 'react-native';
+import Toast from 'react-native-toast-message';
 
 import { Sheet, useDiscardGuard } from '../../src/components/Sheet';
 import { SheetHost } from '../../src/components/SheetHost';
 import { TextField } from '../../src/components/TextField';
+import { showSuccessToast } from '../../src/components/toast';
 
 function NoteForm() {
   const [text, setText] = useState('');
@@ -77,4 +79,11 @@ test('a sheet that shrinks above the keyboard scrolls to the focused field and i
   jest.spyOn(Keyboard, 'isVisible').mockReturnValueOnce(true);
   fireEvent(screen.getByLabelText('Add note'), 'layout');
   expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 360, animated: false });
+});
+
+test('a toast stays clear of an open keyboard', () => {
+  const show = jest.spyOn(Toast, 'show');
+  jest.spyOn(Keyboard, 'isVisible').mockReturnValueOnce(true);
+  showSuccessToast({ title: 'Saved' });
+  expect(show).toHaveBeenCalledWith(expect.objectContaining({ position: 'top' }));
 });
