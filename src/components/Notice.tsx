@@ -2,19 +2,24 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getTint, radius, spacing, type Tone } from '../theme';
+import { joinSentences } from '../utils/text';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { useAnnouncement } from './useAnnouncement';
 
 interface NoticeProps {
   tone: Tone;
   icon: IconName;
   title: string;
   detail?: string;
+  /** Screen readers do not announce it. */
+  silent?: boolean;
 }
 
-export function Notice({ tone, icon, title, detail }: NoticeProps): ReactNode {
+export function Notice({ tone, icon, title, detail, silent }: NoticeProps): ReactNode {
+  useAnnouncement(silent ? null : joinSentences(title, detail));
   return (
-    <View accessible role="alert" aria-live="polite" style={[styles.notice, getTint(tone)]}>
+    <View accessible role="alert" style={[styles.notice, getTint(tone)]}>
       <Icon name={icon} color={tone} />
       <View style={styles.text}>
         <AppText variant="detail" weight="semibold" color={tone}>

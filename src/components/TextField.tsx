@@ -7,6 +7,7 @@ import { colors, fonts, radius, sizes, spacing, typography } from '../theme';
 import { AppText, MAX_FONT_SCALE } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IsInSheetContext, useSurfaceStyle } from './surface';
+import { useAnnouncement } from './useAnnouncement';
 
 export type TextFieldHandle = GestureTextInput;
 
@@ -47,6 +48,7 @@ export function TextField({
   // A sheet moves above the keyboard only for its own input component.
   const Input = use(IsInSheetContext) ? BottomSheetTextInput : TextInput;
   const message = error ?? hint;
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       {!hideLabel && <FieldLabel>{label}</FieldLabel>}
@@ -62,6 +64,7 @@ export function TextField({
         {leading}
         <Input
           aria-label={label}
+          accessibilityHint={message}
           keyboardAppearance="dark"
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.tertiary}

@@ -2,6 +2,7 @@ import * as Haptics from 'expo-haptics';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 import Toast from 'react-native-toast-message';
 
+import { joinSentences } from '../utils/text';
 import { hasOpenSheet } from './openSheets';
 
 const VISIBILITY_MS = 4000;
@@ -25,7 +26,13 @@ function showToast(kind: ToastKind, content: ToastContent): void {
     visibilityTime: content.action || content.detail ? ACTION_VISIBILITY_MS : VISIBILITY_MS,
     props: { kind, ...content },
   });
-  AccessibilityInfo.announceForAccessibility([content.title, content.detail].join(' ').trim());
+  AccessibilityInfo.announceForAccessibility(
+    joinSentences(
+      content.title,
+      content.detail,
+      content.action && `${content.action.label} is available`,
+    ),
+  );
 }
 
 export function playSuccessHaptics(): void {

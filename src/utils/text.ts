@@ -3,6 +3,11 @@ export function joinDetails(...parts: (string | null | undefined | false)[]): st
   return parts.filter(Boolean).join(' · ');
 }
 
+/** Joins the parts that are present so that a screen reader pauses between them. */
+export function joinSentences(...parts: (string | undefined)[]): string {
+  return parts.filter(Boolean).join('\n');
+}
+
 /** Returns "1 tour" or "3 tours". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count} ${count === 1 ? singular : plural}`;

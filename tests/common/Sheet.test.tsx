@@ -6,7 +6,14 @@ import {
   screen,
 } from '@testing-library/react-native';
 import { useState } from 'react';
-import { BackHandler, Keyboard, ScrollView, Text, TextInput } from 'react-native';
+import {
+  AccessibilityInfo,
+  BackHandler,
+  Keyboard,
+  ScrollView,
+  Text,
+  TextInput,
+} from 'react-native';
 import Toast from 'react-native-toast-message';
 
 import { Sheet, useDiscardGuard } from '../../src/components/Sheet';
@@ -86,4 +93,11 @@ test('a toast stays clear of an open keyboard', () => {
   jest.spyOn(Keyboard, 'isVisible').mockReturnValueOnce(true);
   showSuccessToast({ title: 'Saved' });
   expect(show).toHaveBeenCalledWith(expect.objectContaining({ position: 'top' }));
+});
+
+test('a toast announces its action', () => {
+  showSuccessToast({ title: 'Saved', action: { label: 'Undo', onPress: jest.fn() } });
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'Saved\nUndo is available',
+  );
 });

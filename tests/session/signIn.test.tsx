@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import {
   launchApp,
@@ -44,6 +45,19 @@ describe('sign-in', () => {
     await submitSignIn();
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
     expect(screen.getByLabelText('Email')).toHaveDisplayValue('dana@example.com');
+  });
+
+  test('a field’s error is announced to screen readers', async () => {
+    await pressButton('Sign in');
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Enter your email.');
+  });
+
+  test('a refusal is announced to screen readers', async () => {
+    fakeApi.setReply('POST /auth/sign-in', createErrorReply(401, 'invalid_credentials'));
+    await submitSignIn();
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      expect.stringContaining('The email or password is incorrect'),
+    );
   });
 
   test('a profile that is refused after sign-in shows the not-approved message', async () => {

@@ -1,9 +1,9 @@
 import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { playSuccessHaptics } from '../../components/toast';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { ScreenScrollView } from '../common/ScreenScrollView';
 
 const TITLE = 'Check your email';
@@ -15,10 +15,8 @@ interface LinkSentViewProps {
 }
 
 export function LinkSentView({ detail, onDone, onEdit }: LinkSentViewProps): ReactNode {
-  useEffect(() => {
-    playSuccessHaptics();
-    AccessibilityInfo.announceForAccessibility(TITLE);
-  }, []);
+  useAnnouncement(TITLE);
+  useEffect(() => playSuccessHaptics(), []);
 
   return (
     <ScreenScrollView>

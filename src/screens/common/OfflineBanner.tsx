@@ -18,6 +18,8 @@ function StaleDataNotice({
   const time = formatFetchTime(fetchedAt, club.timezone, useToday());
   return (
     <Notice
+      // Every mounted screen has this banner.
+      silent
       tone="warning"
       icon={isOffline ? 'wifi-off' : 'cloud-alert-outline'}
       title={`${isOffline ? 'Offline' : 'Couldn’t refresh'}, showing data from ${time}`}
