@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { advanceTime, flushUpdates, launchSignedIn, signOut } from '../support/app';
-import { closeSocketFromServer, sendLiveUpdate, setNetwork, sockets } from '../support/device';
+import {
+  closeSocketFromServer,
+  sendLiveUpdate,
+  setAppState,
+  setNetwork,
+  sockets,
+} from '../support/device';
 import { fakeApi } from '../support/fakeApi';
 import { createUser } from '../support/fixtures';
 
@@ -48,4 +54,28 @@ test('the profile is reloaded when the network returns', async () => {
 test('sign-out closes the socket', async () => {
   await signOut();
   expect(sockets[0].close).toHaveBeenCalled();
+});
+
+describe('in the background', () => {
+  test('the socket is closed, and is opened again on return', async () => {
+    await setAppState('background');
+    expect(sockets[0].close).toHaveBeenCalled();
+    await setAppState('active');
+    expect(sockets).toHaveLength(2);
+  });
+
+  test('a changed profile is reloaded on return', async () => {
+    await setAppState('background');
+    fakeApi.setReply('GET /me', createUser(['members.view'], { name: 'Dee Reyes' }));
+    await setAppState('active');
+    expect(await screen.findByText('Good morning, Dee')).toBeOnTheScreen();
+  });
+
+  test('a network that came back is noticed on return', async () => {
+    await setNetwork({ isConnected: false });
+    await setAppState('background');
+    await setNetwork({ isConnected: true });
+    await setAppState('active');
+    expect(sockets).toHaveLength(2);
+  });
 });

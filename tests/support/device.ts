@@ -1,5 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import { act } from '@testing-library/react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 
 const secureItems = new Map<string, string>();
 
@@ -16,10 +17,18 @@ interface NetworkState {
 
 let networkState: NetworkState;
 let networkListener: ((state: NetworkState) => void) | undefined;
+let appState: AppStateStatus;
+const appStateListeners = new Set<(state: AppStateStatus) => void>();
 
+/** Like iOS, it reports no change while the app is in the background. */
 export async function setNetwork(state: NetworkState) {
   networkState = state;
-  await act(async () => networkListener?.(state));
+  if (appState !== 'background') await act(async () => networkListener?.(state));
+}
+
+export async function setAppState(state: AppStateStatus) {
+  appState = state;
+  await act(async () => appStateListeners.forEach((listener) => listener(state)));
 }
 
 export const sockets: FakeWebSocket[] = [];
@@ -54,5 +63,12 @@ export function resetDevice() {
     networkListener = listener;
     listener(networkState);
     return () => (networkListener = undefined);
+  });
+  (NetInfo.refresh as jest.Mock).mockImplementation(async () => networkListener?.(networkState));
+  appState = 'active';
+  appStateListeners.clear();
+  (AppState.addEventListener as jest.Mock).mockImplementation((_event, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
   });
 }
