@@ -34,7 +34,13 @@ export function Chip({
       <View style={[styles.chip, selected && styles.selected]}>
         {icon && <Icon name={icon} size={16} color={color} />}
         {label ? (
-          <AppText variant="detail" weight="semibold" color={color} numberOfLines={1}>
+          <AppText
+            variant="detail"
+            weight="semibold"
+            color={color}
+            numberOfLines={1}
+            style={styles.label}
+          >
             {label}
           </AppText>
         ) : null}
@@ -73,6 +79,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.full,
     backgroundColor: colors.surface,
   },
+  label: { flexShrink: 1 },
   selected: { ...getTint('accent'), borderColor: `${colors.accent}80` },
   wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   scrollingRow: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
