@@ -45,7 +45,7 @@ function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
   return <View style={[style, styles.background]} />;
 }
 
-interface SheetProps {
+export interface SheetProps {
   /** The dialog's name for screen readers. */
   label: string;
   onClose: () => void;

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import type { Booking } from '../../src/api/bookings';
 import { flushUpdates, launchSignedIn, openTab, pressButton, restartApp } from '../support/app';
@@ -122,4 +122,10 @@ test('offline, the list survives a restart', async () => {
   await openTab('Bookings');
   expect(screen.getByText('Offline, showing data from 10:24')).toBeOnTheScreen();
   expect(screen.getByText('Massage')).toBeOnTheScreen();
+});
+
+test('offline, the detail names the age of its data', async () => {
+  await openMassage();
+  await setNetwork({ isConnected: false });
+  expect(within(screen.getByLabelText('Massage')).getByText(/^Offline, showing/)).toBeOnTheScreen();
 });

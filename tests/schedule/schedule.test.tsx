@@ -12,7 +12,7 @@ import {
   selectStripDay,
 } from '../support/app';
 import { sendLiveUpdate, setNetwork } from '../support/device';
-import { createErrorReply, fakeApi, NETWORK_FAILURE } from '../support/fakeApi';
+import { createErrorReply, fakeApi, NETWORK_FAILURE, NO_RESPONSE } from '../support/fakeApi';
 import { createUser, RIVERSIDE, TODAY } from '../support/fixtures';
 import {
   CHECKED_IN,
@@ -191,6 +191,16 @@ describe('offline', () => {
     await setNetwork({ isConnected: true });
     await flushUpdates();
     expect(fakeApi.getRequests(`PUT ${CHECK_IN_PATH}`)).toEqual([]);
+  });
+
+  test('a roster stays, with the banner, after its refresh times out', async () => {
+    await openRoster(createAttendee());
+    fakeApi.setReply(ROSTER_ROUTE, NO_RESPONSE);
+    await sendLiveUpdate('schedule');
+    await advanceTime(15_000);
+    await flushUpdates();
+    expect(screen.getByText('Offline, showing data from 10:24')).toBeOnTheScreen();
+    expect(screen.getByText('Grace Lin')).toBeOnTheScreen();
   });
 
   test('a restart keeps the list and drops the roster', async () => {

@@ -3,9 +3,9 @@ import { type ReactNode, useState } from 'react';
 import { type Door, type DoorMode, useChangeDoorMode } from '../../api/doors';
 import { ConfirmPrompt } from '../../components/ConfirmPrompt';
 import { IconTile } from '../../components/IconTile';
-import { Sheet } from '../../components/Sheet';
 import { SheetHeader } from '../../components/SheetHeader';
 import { showSuccessToast } from '../../components/toast';
+import { QuerySheet } from '../common/QuerySheet';
 import { DOOR_MODES } from './doorModes';
 import { OptionList } from './OptionList';
 
@@ -32,7 +32,7 @@ export function DoorModeSheet({ door, onClose }: { door: Door; onClose: () => vo
   };
 
   return (
-    <Sheet label={`Mode of ${door.name}`} onClose={onClose}>
+    <QuerySheet label={`Mode of ${door.name}`} onClose={onClose}>
       {newMode ? (
         <ConfirmPrompt
           title={`Set ${door.name} to ${DOOR_MODES[newMode].label}?`}
@@ -53,6 +53,6 @@ export function DoorModeSheet({ door, onClose }: { door: Door; onClose: () => vo
           />
         </>
       )}
-    </Sheet>
+    </QuerySheet>
   );
 }

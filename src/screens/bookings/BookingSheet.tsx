@@ -6,11 +6,11 @@ import { Button } from '../../components/Button';
 import { Card, RowGroup } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { ValueRow } from '../../components/ListRow';
-import { Sheet } from '../../components/Sheet';
 import { SheetHeader } from '../../components/SheetHeader';
 import { showSuccessToast } from '../../components/toast';
 import { formatDate, formatTime, formatTimeRange, getClubDate } from '../../utils/clubTime';
 import { CheckInHint } from '../common/CheckInHint';
+import { QuerySheet } from '../common/QuerySheet';
 import { ReservedMemberRow } from '../common/ReservedMemberRow';
 import { BOOKING_CATEGORIES, BOOKING_STATUSES } from './bookingLabels';
 
@@ -42,7 +42,7 @@ export function BookingSheet({ booking, onClose }: BookingSheetProps): ReactNode
   };
 
   return (
-    <Sheet label={booking.resourceName} onClose={onClose}>
+    <QuerySheet label={booking.resourceName} onClose={onClose}>
       <SheetHeader
         leading={<IconTile icon={category.icon} tone="info" />}
         title={booking.resourceName}
@@ -76,6 +76,6 @@ export function BookingSheet({ booking, onClose }: BookingSheetProps): ReactNode
         />
       )}
       {booking.status === 'booked' && <CheckInHint reservation={booking} />}
-    </Sheet>
+    </QuerySheet>
   );
 }

@@ -4,7 +4,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '../../theme';
 import { OfflineBanner } from './OfflineBanner';
-import { type QueryReport, RefetchScreenContext, ReportQueryContext } from './screenQueries';
+import {
+  type QueryReport,
+  QueryReportsContext,
+  RefetchScreenContext,
+  ReportQueryContext,
+} from './screenQueries';
 
 interface ScreenProps {
   /** The part that does not scroll. */
@@ -31,13 +36,15 @@ export function Screen({ header, children }: ScreenProps): ReactNode {
   return (
     <ReportQueryContext value={reportQuery}>
       <RefetchScreenContext value={refetchScreen}>
-        <View style={[styles.screen, { paddingTop: insets.top + spacing.sm }]}>
-          <View style={styles.header}>
-            <OfflineBanner reports={reports} />
-            {header}
+        <QueryReportsContext value={reports}>
+          <View style={[styles.screen, { paddingTop: insets.top + spacing.sm }]}>
+            <View style={styles.header}>
+              <OfflineBanner reports={reports} />
+              {header}
+            </View>
+            {children}
           </View>
-          {children}
-        </View>
+        </QueryReportsContext>
       </RefetchScreenContext>
     </ReportQueryContext>
   );

@@ -12,6 +12,7 @@ export type QueryReport = Pick<ScreenQuery, 'error' | 'dataUpdatedAt' | 'refetch
 export const ReportQueryContext = createContext<(id: string, report?: QueryReport) => void>(
   () => {},
 );
+export const QueryReportsContext = createContext<QueryReport[]>([]);
 export const RefetchScreenContext = createContext<() => Promise<unknown>>(async () => {});
 
 /** Includes `query` in the enclosing Screen's offline banner and pull to refresh. */

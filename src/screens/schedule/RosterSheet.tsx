@@ -7,7 +7,6 @@ import { AppText } from '../../components/AppText';
 import { Card, RowGroup } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
-import { Sheet } from '../../components/Sheet';
 import { SheetHeader } from '../../components/SheetHeader';
 import { Skeleton } from '../../components/Skeleton';
 import { useToday } from '../../hooks/useClubClock';
@@ -15,7 +14,7 @@ import { spacing } from '../../theme';
 import { formatDay, formatTimeRange, getClubDate } from '../../utils/clubTime';
 import { joinDetails } from '../../utils/text';
 import { CheckInHint } from '../common/CheckInHint';
-import { OfflineBanner } from '../common/OfflineBanner';
+import { QuerySheet } from '../common/QuerySheet';
 import { QueryState } from '../common/QueryState';
 import { AttendeeRow } from './AttendeeRow';
 import { CapacityBar } from './CapacityBar';
@@ -81,7 +80,6 @@ function Roster({ item }: { item: ScheduleItem }): ReactNode {
         </View>
         <CapacityBar item={item} />
       </View>
-      <OfflineBanner reports={[roster]} />
       <QueryState
         compact
         query={roster}
@@ -101,9 +99,9 @@ interface RosterSheetProps {
 
 export function RosterSheet({ item, onClose }: RosterSheetProps): ReactNode {
   return (
-    <Sheet label={item.title} onClose={onClose}>
+    <QuerySheet label={item.title} onClose={onClose}>
       <Roster item={item} />
-    </Sheet>
+    </QuerySheet>
   );
 }
 

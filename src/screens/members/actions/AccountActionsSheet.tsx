@@ -4,8 +4,8 @@ import type { AccountActionType } from '../../../api/accountActions';
 import type { MemberProfile } from '../../../api/members';
 import { RowGroup } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
-import { Sheet } from '../../../components/Sheet';
 import { SheetHeader } from '../../../components/SheetHeader';
+import { QuerySheet } from '../../common/QuerySheet';
 import { ActionFlow } from './ActionFlow';
 import { ActionIcon } from './ActionIcon';
 import { ACTION_PRESENTATIONS } from './presentation';
@@ -18,7 +18,7 @@ interface AccountActionsSheetProps {
 export function AccountActionsSheet({ member, onClose }: AccountActionsSheetProps): ReactNode {
   const [selectedType, setSelectedType] = useState<AccountActionType | null>(null);
   return (
-    <Sheet label="Account actions" onClose={onClose}>
+    <QuerySheet label="Account actions" onClose={onClose}>
       {selectedType ? (
         <ActionFlow type={selectedType} member={member} onClose={onClose} />
       ) : (
@@ -37,6 +37,6 @@ export function AccountActionsSheet({ member, onClose }: AccountActionsSheetProp
           </RowGroup>
         </>
       )}
-    </Sheet>
+    </QuerySheet>
   );
 }

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
 import { type Tour, useTourDetail } from '../../../api/tours';
-import { Sheet } from '../../../components/Sheet';
+import { QuerySheet } from '../../common/QuerySheet';
 import { EditTourForm } from '../form/EditTourForm';
 import { NewTourForm } from '../form/NewTourSheet';
 import { AssignStep } from './AssignStep';
@@ -53,9 +53,9 @@ export function useTourSheet(): { openTour: OpenTour; tourSheet: ReactNode } {
   return {
     openTour: (row, firstStep) => setSelection({ row, firstStep }),
     tourSheet: selection && (
-      <Sheet label={`Tour of ${selection.row.prospectName}`} onClose={close}>
+      <QuerySheet label={`Tour of ${selection.row.prospectName}`} onClose={close}>
         <TourSteps {...selection} onClose={close} />
-      </Sheet>
+      </QuerySheet>
     ),
   };
 }
