@@ -1,3 +1,5 @@
+import { useEffect } from 'react';
+
 import { reloadMe } from './me';
 import { queryClient } from './queryClient';
 
@@ -9,7 +11,22 @@ interface LiveMessage {
   clubId: string | null;
 }
 
+const memberChangeListeners = new Set<() => unknown>();
+
+/**
+ * Calls `refetch` on mount and after each change to a member. For rows of another topic that show
+ * a member's status or balance: refetching them while they are hidden would be wasted.
+ */
+export function useRefetchOnMemberChange(refetch: () => unknown): void {
+  useEffect(() => {
+    refetch();
+    memberChangeListeners.add(refetch);
+    return () => void memberChangeListeners.delete(refetch);
+  }, [refetch]);
+}
+
 function refetchTopic({ topic, clubId }: LiveMessage): void {
+  if (topic === 'members') memberChangeListeners.forEach((refetch) => refetch());
   const queryKey = topic === 'members' ? [topic] : [topic, clubId];
   void queryClient.invalidateQueries({ queryKey });
 }

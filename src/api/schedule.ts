@@ -35,8 +35,6 @@ export function useRoster(itemId: string): UseQueryResult<Attendee[]> {
         path: { item_id: itemId },
         signal,
       }),
-    // A change to a member's status or balance does not publish the schedule topic.
-    staleTime: 0,
   });
 }
 

@@ -106,6 +106,13 @@ test('a check-in on another phone appears', async () => {
   expect(await screen.findByText('Checked in')).toBeOnTheScreen();
 });
 
+test('an open detail shows a freeze from another phone', async () => {
+  await openMassage();
+  fakeApi.setReply(BOOKINGS_ROUTE, [{ ...MASSAGE, memberStatus: 'frozen' }]);
+  await sendLiveUpdate('members');
+  expect(await screen.findByText('Membership frozen')).toBeOnTheScreen();
+});
+
 test('offline, a check-in is blocked', async () => {
   await openMassage();
   await setNetwork({ isConnected: false });

@@ -174,6 +174,13 @@ describe('the roster', () => {
     expect(screen.getByText('Check-in opens on the day.')).toBeOnTheScreen();
   });
 
+  test('a waiver on another phone removes the flag', async () => {
+    await openRoster(createAttendee({ memberStatus: 'past_due' }));
+    fakeApi.setReply(ROSTER_ROUTE, [createAttendee()]);
+    await sendLiveUpdate('members');
+    expect(await screen.findByText('All Access')).toBeOnTheScreen();
+  });
+
   test('a check-in on another phone appears', async () => {
     await openRoster(createAttendee());
     fakeApi.setReply(ROSTER_ROUTE, [createAttendee(CHECKED_IN)]);

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { type Booking, useBookingCheckIn } from '../../api/bookings';
+import { useRefetchOnMemberChange } from '../../api/liveUpdates';
 import { useStaff } from '../../api/staffContext';
 import { Button } from '../../components/Button';
 import { Card, RowGroup } from '../../components/Card';
@@ -16,15 +17,18 @@ import { BOOKING_CATEGORIES, BOOKING_STATUSES } from './bookingLabels';
 
 interface BookingSheetProps {
   booking: Booking;
+  /** Reloads the list that holds `booking`. */
+  refetch: () => unknown;
   onClose: () => void;
 }
 
-export function BookingSheet({ booking, onClose }: BookingSheetProps): ReactNode {
+export function BookingSheet({ booking, refetch, onClose }: BookingSheetProps): ReactNode {
   const { timezone } = useStaff().club;
   const { startsAt, endsAt, checkedInAt, memberName } = booking;
   const category = BOOKING_CATEGORIES[booking.category];
   const status = BOOKING_STATUSES[booking.status];
   const write = useBookingCheckIn();
+  useRefetchOnMemberChange(refetch);
 
   const undoCheckIn = async (): Promise<boolean> => {
     const result = await write.run({ bookingId: booking.id, isCheckedIn: false });

@@ -1,5 +1,5 @@
 import { type RouteProp, useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { type Booking, type BookingCategory, useBookings } from '../../api/bookings';
 import { useStaff } from '../../api/staffContext';
@@ -41,12 +41,6 @@ function BookingList({ date, category, onSelectCategory }: BookingListProps): Re
   // The sheet closes under the member's profile, and is back on return.
   const isFocused = useIsFocused();
 
-  // A change to the member's status, which the sheet shows, does not publish the bookings topic.
-  const { refetch } = query;
-  useEffect(() => {
-    if (openBookingId && isFocused) void refetch();
-  }, [openBookingId, isFocused, refetch]);
-
   const getGroupTitle = (booking?: Booking): string | undefined =>
     booking && getPartOfDay(booking.startsAt, club.timezone);
 
@@ -84,7 +78,11 @@ function BookingList({ date, category, onSelectCategory }: BookingListProps): Re
         }
       />
       {openBooking && isFocused && (
-        <BookingSheet booking={openBooking} onClose={() => setOpenBookingId(undefined)} />
+        <BookingSheet
+          booking={openBooking}
+          refetch={query.refetch}
+          onClose={() => setOpenBookingId(undefined)}
+        />
       )}
     </>
   );

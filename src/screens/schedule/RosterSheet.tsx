@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useRefetchOnMemberChange } from '../../api/liveUpdates';
 import { type Attendee, type ScheduleItem, useRoster } from '../../api/schedule';
 import { useStaff } from '../../api/staffContext';
 import { AppText } from '../../components/AppText';
@@ -54,6 +55,7 @@ function Roster({ item }: { item: ScheduleItem }): ReactNode {
   const { club } = useStaff();
   const today = useToday();
   const roster = useRoster(item.id);
+  useRefetchOnMemberChange(roster.refetch);
   const date = getClubDate(item.startsAt, club.timezone);
   const checkedInCount = roster.data?.filter(({ checkedInAt }) => checkedInAt).length;
   const skeletonRowCount = Math.min(Math.max(item.bookedCount, 1), MAX_SKELETON_ROW_COUNT);
