@@ -2,6 +2,7 @@ import {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
+  BottomSheetFlatList,
   BottomSheetModal,
   BottomSheetScrollView,
   type BottomSheetScrollViewMethods,
@@ -15,7 +16,14 @@ import {
   useRef,
   useState,
 } from 'react';
-import { BackHandler, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  BackHandler,
+  type FlatListProps,
+  Keyboard,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radius, spacing } from '../theme';
@@ -45,7 +53,7 @@ function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
   return <View style={[style, styles.background]} />;
 }
 
-export interface SheetProps {
+export interface SheetProps<Row> {
   /** The dialog's name for screen readers. */
   label: string;
   onClose: () => void;
@@ -54,10 +62,12 @@ export interface SheetProps {
    * sheet, or its cursor jumps.
    */
   children: ReactNode;
+  /** Virtualized rows below `children`. */
+  list?: Pick<FlatListProps<Row>, 'data' | 'renderItem' | 'initialNumToRender'>;
 }
 
 /** A bottom sheet that is open while it is mounted. */
-export function Sheet({ label, onClose, children }: SheetProps): ReactNode {
+export function Sheet<Row>({ label, onClose, children, list }: SheetProps<Row>): ReactNode {
   const modal = useRef<BottomSheetModal>(null);
   const scrollView = useRef<BottomSheetScrollViewMethods>(null);
   const content = useRef<View>(null);
@@ -113,6 +123,44 @@ export function Sheet({ label, onClose, children }: SheetProps): ReactNode {
     [],
   );
 
+  const dialogProps = {
+    role: 'dialog',
+    'aria-label': label,
+    onAccessibilityEscape: requestClose,
+    keyboardShouldPersistTaps: 'handled',
+    contentContainerStyle: {
+      paddingHorizontal: spacing.lg,
+      paddingBottom: insets.bottom + spacing.md,
+    },
+  } as const;
+  const body = (
+    <View ref={content} collapsable={false}>
+      <Touchable
+        aria-label="Close"
+        hitSlop={spacing.md}
+        onPress={requestClose}
+        style={styles.handle}
+      >
+        <View style={styles.handleBar} />
+      </Touchable>
+
+      <SetHasDraftContext value={setHasDraft}>
+        <View style={isConfirmingDiscard ? styles.hidden : styles.content}>{children}</View>
+      </SetHasDraftContext>
+      {isConfirmingDiscard && (
+        <ConfirmPrompt
+          destructive
+          title="Discard what you typed?"
+          detail="It hasn’t been saved."
+          confirmLabel="Discard"
+          cancelLabel="Keep editing"
+          onConfirm={onClose}
+          onCancel={() => setIsConfirmingDiscard(false)}
+        />
+      )}
+    </View>
+  );
+
   return (
     <BottomSheetModal
       ref={modal}
@@ -134,45 +182,20 @@ export function Sheet({ label, onClose, children }: SheetProps): ReactNode {
       // Also called after an unmount, when `onClose` may belong to the next sheet.
       onDismiss={() => modal.current && onClose()}
     >
-      <BottomSheetScrollView
-        ref={scrollView}
-        keyboardShouldPersistTaps="handled"
-        onLayout={scrollToFocusedField}
-        onContentSizeChange={scrollToFocusedField}
-      >
-        <View
-          ref={content}
-          role="dialog"
-          aria-label={label}
-          onAccessibilityEscape={requestClose}
-          style={[styles.dialog, { paddingBottom: insets.bottom + spacing.md }]}
-        >
-          <Touchable
-            aria-label="Close"
-            hitSlop={spacing.md}
-            onPress={requestClose}
-            style={styles.handle}
+      <IsInSheetContext value>
+        {list ? (
+          <BottomSheetFlatList {...dialogProps} {...list} ListHeaderComponent={body} />
+        ) : (
+          <BottomSheetScrollView
+            {...dialogProps}
+            ref={scrollView}
+            onLayout={scrollToFocusedField}
+            onContentSizeChange={scrollToFocusedField}
           >
-            <View style={styles.handleBar} />
-          </Touchable>
-          <IsInSheetContext value>
-            <SetHasDraftContext value={setHasDraft}>
-              <View style={isConfirmingDiscard ? styles.hidden : styles.content}>{children}</View>
-            </SetHasDraftContext>
-            {isConfirmingDiscard && (
-              <ConfirmPrompt
-                destructive
-                title="Discard what you typed?"
-                detail="It hasn’t been saved."
-                confirmLabel="Discard"
-                cancelLabel="Keep editing"
-                onConfirm={onClose}
-                onCancel={() => setIsConfirmingDiscard(false)}
-              />
-            )}
-          </IsInSheetContext>
-        </View>
-      </BottomSheetScrollView>
+            {body}
+          </BottomSheetScrollView>
+        )}
+      </IsInSheetContext>
     </BottomSheetModal>
   );
 }
@@ -183,7 +206,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     pointerEvents: 'none',
   },
-  dialog: { paddingHorizontal: spacing.lg },
   handle: {
     alignSelf: 'center',
     paddingHorizontal: spacing.xxl,

@@ -36,8 +36,8 @@ async function openSchedule(permissions: Permission[] = []) {
   await openTab('Schedule');
 }
 
-async function openRoster(attendee: Attendee) {
-  fakeApi.setReply(ROSTER_ROUTE, [attendee]);
+async function openRoster(...attendees: Attendee[]) {
+  fakeApi.setReply(ROSTER_ROUTE, attendees);
   await openSchedule(['members.view', 'attendance.write']);
   await pressButton(/^Boxing/);
 }
@@ -145,6 +145,12 @@ describe('the roster', () => {
     await openRoster(createAttendee());
     await pressButton('Grace Lin · All Access');
     expect(fakeApi.getRequests('GET /members/grace')).toHaveLength(1);
+  });
+
+  test('500 attendees are not rendered at once', async () => {
+    const attendees = Array.from({ length: 500 }, (_, index) => createAttendee({ id: `${index}` }));
+    await openRoster(...attendees);
+    expect(screen.getAllByText('Grace Lin').length).toBeLessThan(50);
   });
 
   test('a visitor has no link', async () => {

@@ -5,7 +5,7 @@ import { OfflineBanner } from './OfflineBanner';
 import { QueryReportsContext, ReportQueryContext } from './screenQueries';
 
 /** A Sheet that shows server data. It shares the offline banner of the Screen that it covers. */
-export function QuerySheet({ children, ...sheetProps }: SheetProps): ReactNode {
+export function QuerySheet<Row>({ children, ...sheetProps }: SheetProps<Row>): ReactNode {
   const reports = use(QueryReportsContext);
   // A Screen's contexts do not pass through the sheet's portal.
   const reportQuery = use(ReportQueryContext);

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ListRenderItem, StyleSheet, View } from 'react-native';
 
 import { useRefetchOnMemberChange } from '../../api/liveUpdates';
 import { type Attendee, type ScheduleItem, useRoster } from '../../api/schedule';
 import { useStaff } from '../../api/staffContext';
 import { AppText } from '../../components/AppText';
-import { Card, RowGroup } from '../../components/Card';
+import { Card, GroupedRow } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { SheetHeader } from '../../components/SheetHeader';
@@ -16,42 +16,38 @@ import { formatDay, formatTimeRange, getClubDate } from '../../utils/clubTime';
 import { joinDetails } from '../../utils/text';
 import { CheckInHint } from '../common/CheckInHint';
 import { QuerySheet } from '../common/QuerySheet';
-import { QueryState } from '../common/QueryState';
+import { getVisibleData, QueryState } from '../common/QueryState';
 import { AttendeeRow } from './AttendeeRow';
 import { CapacityBar } from './CapacityBar';
 
 const MAX_SKELETON_ROW_COUNT = 8;
+// Enough to open the sheet at its full height.
+const ROWS_PER_SHEET = 14;
 const KIND_TILES = {
   class: { icon: 'dumbbell', tone: 'violet' },
   appointment: { icon: 'account-clock-outline', tone: 'info' },
 } as const;
 
-function AttendeeList({ attendees }: { attendees: Attendee[] }): ReactNode {
-  const [firstAttendee] = attendees;
-  if (!firstAttendee) {
-    return (
-      <Card padded={false}>
-        <ListRow
-          leading={<IconTile icon="account-group-outline" tone="neutral" />}
-          title="Nobody is booked yet"
-          detail="Your administrator adds attendees."
-        />
-      </Card>
-    );
-  }
-  return (
-    <>
-      <CheckInHint reservation={firstAttendee} />
-      <RowGroup>
-        {attendees.map((attendee) => (
-          <AttendeeRow key={attendee.id} attendee={attendee} />
-        ))}
-      </RowGroup>
-    </>
+function RosterIntroduction({ attendees: [firstAttendee] }: { attendees: Attendee[] }): ReactNode {
+  return firstAttendee ? (
+    <CheckInHint reservation={firstAttendee} />
+  ) : (
+    <Card padded={false}>
+      <ListRow
+        leading={<IconTile icon="account-group-outline" tone="neutral" />}
+        title="Nobody is booked yet"
+        detail="Your administrator adds attendees."
+      />
+    </Card>
   );
 }
 
-function Roster({ item }: { item: ScheduleItem }): ReactNode {
+interface RosterSheetProps {
+  item: ScheduleItem;
+  onClose: () => void;
+}
+
+export function RosterSheet({ item, onClose }: RosterSheetProps): ReactNode {
   const { club } = useStaff();
   const today = useToday();
   const roster = useRoster(item.id);
@@ -59,8 +55,21 @@ function Roster({ item }: { item: ScheduleItem }): ReactNode {
   const date = getClubDate(item.startsAt, club.timezone);
   const checkedInCount = roster.data?.filter(({ checkedInAt }) => checkedInAt).length;
   const skeletonRowCount = Math.min(Math.max(item.bookedCount, 1), MAX_SKELETON_ROW_COUNT);
+  const attendees = getVisibleData(roster) ?? [];
+  const renderAttendee: ListRenderItem<Attendee> = ({ item: attendee, index }) => (
+    <View style={index === 0 && styles.firstRow}>
+      <GroupedRow isFirst={index === 0} isLast={index === attendees.length - 1}>
+        <AttendeeRow attendee={attendee} />
+      </GroupedRow>
+    </View>
+  );
+
   return (
-    <>
+    <QuerySheet
+      label={item.title}
+      list={{ data: attendees, renderItem: renderAttendee, initialNumToRender: ROWS_PER_SHEET }}
+      onClose={onClose}
+    >
       <SheetHeader
         leading={<IconTile {...KIND_TILES[item.kind]} />}
         title={item.title}
@@ -73,7 +82,7 @@ function Roster({ item }: { item: ScheduleItem }): ReactNode {
       />
       <View style={styles.summary}>
         <View style={styles.counts}>
-          <AppText variant="detail" color="secondary" aria-live="polite" tabular>
+          <AppText variant="detail" color="secondary" tabular>
             {checkedInCount !== undefined && `${checkedInCount} checked in`}
           </AppText>
           <AppText variant="detail" weight="semibold" tabular>
@@ -88,26 +97,14 @@ function Roster({ item }: { item: ScheduleItem }): ReactNode {
         subject="the attendees"
         skeleton={<Skeleton rowCount={skeletonRowCount} />}
       >
-        {(attendees) => <AttendeeList attendees={attendees} />}
+        {() => <RosterIntroduction attendees={attendees} />}
       </QueryState>
-    </>
-  );
-}
-
-interface RosterSheetProps {
-  item: ScheduleItem;
-  onClose: () => void;
-}
-
-export function RosterSheet({ item, onClose }: RosterSheetProps): ReactNode {
-  return (
-    <QuerySheet label={item.title} onClose={onClose}>
-      <Roster item={item} />
     </QuerySheet>
   );
 }
 
 const styles = StyleSheet.create({
+  firstRow: { marginTop: spacing.md },
   summary: { gap: spacing.xs + 2 },
   counts: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.md },
 });
