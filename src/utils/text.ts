@@ -3,9 +3,9 @@ export function joinDetails(...parts: (string | null | undefined | false)[]): st
   return parts.filter(Boolean).join(' · ');
 }
 
-/** Joins the parts that are present so that a screen reader pauses between them. */
+/** Joins the parts that are present into one announcement for screen readers. */
 export function joinSentences(...parts: (string | undefined)[]): string {
-  return parts.filter(Boolean).join('\n');
+  return parts.filter(Boolean).join(' ');
 }
 
 /** Returns "1 tour" or "3 tours". */

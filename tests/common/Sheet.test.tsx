@@ -98,6 +98,6 @@ test('a toast stays clear of an open keyboard', () => {
 test('a toast announces its action', () => {
   showSuccessToast({ title: 'Saved', action: { label: 'Undo', onPress: jest.fn() } });
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
-    'Saved\nUndo is available',
+    'Saved Undo is available',
   );
 });
