@@ -12,7 +12,11 @@ type PathOf<M extends Method> = {
 }[keyof paths];
 type Json<T> = { content: { 'application/json': T } };
 type Arguments<Operation> = (Operation extends { parameters: infer P } ? P : never) &
-  (Operation extends { requestBody: Json<infer Body> } ? { body: Body } : { body?: never });
+  (Operation extends { requestBody?: never }
+    ? { body?: never }
+    : Operation extends { requestBody?: Json<infer Body> }
+      ? { body: Body }
+      : never);
 type Result<Operation> = Operation extends {
   responses: { 201: Json<infer T> } | { 200: Json<infer T> } | { 202: Json<infer T> };
 }
