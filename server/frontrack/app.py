@@ -12,6 +12,7 @@ from frontrack.auth.router import router as auth_router
 from frontrack.bookings.router import router as bookings_router
 from frontrack.console.app import create_console
 from frontrack.core.body_limit import MEGABYTE, BodyLimitMiddleware
+from frontrack.core.cache_control import NoStoreMiddleware
 from frontrack.core.database import create_engine, create_session_factory
 from frontrack.core.error_handlers import install_error_handlers, render_json_failure
 from frontrack.core.errors import describe_errors
@@ -61,6 +62,7 @@ def create_api() -> FastAPI:
         generate_unique_id_function=lambda route: route.name,
     )
     api.add_middleware(BodyLimitMiddleware, max_bytes=MEGABYTE)
+    api.add_middleware(NoStoreMiddleware)
     install_error_handlers(api, render_json_failure)
 
     authenticated_router = APIRouter(

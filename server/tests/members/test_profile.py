@@ -111,3 +111,8 @@ async def test_activity_at_an_unassigned_club_is_hidden(factory, staff_client, o
     await create_attendee(factory, await create_item(factory, other_club, get_time(2)), member)
     profile = await get_profile(staff_client, member)
     assert (profile["recentCheckIns"], profile["upcomingBookings"]) == ([], [])
+
+
+async def test_profile_stays_out_of_the_http_cache_of_a_phone(staff_client, member):
+    response = await staff_client.get(f"/members/{member.id}")
+    assert response.headers["Cache-Control"] == "no-store"
