@@ -4,6 +4,8 @@ from collections.abc import Callable
 from datetime import date, datetime, time
 from decimal import Decimal
 
+from frontrack.console.permission_titles import get_permission_title
+
 AVATAR_COLOR_COUNT = 6
 
 
@@ -41,4 +43,5 @@ FILTERS: dict[str, Callable[..., object]] = {
     "time": format_time,
     "money": format_money,
     "label": format_identifier,
+    "permission_title": get_permission_title,
 }

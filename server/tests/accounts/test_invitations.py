@@ -1,6 +1,6 @@
 from uuid import uuid4
 
-from frontrack.console.pages.staff.access_form import PERMISSION_GROUPS
+from frontrack.console.permission_titles import PERMISSION_GROUPS
 from frontrack.mail.rendering import render_html
 from frontrack.staff.models import StaffUser
 from frontrack.staff.permissions import Permission

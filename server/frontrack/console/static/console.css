@@ -195,7 +195,14 @@ time,
   justify-content: space-between;
   gap: 12px;
 }
+.page-header {
+  margin-bottom: 4px;
+}
+main:has(> .narrow) > :is(.page-header, .alert) {
+  max-width: 720px;
+}
 .page-header .detail {
+  margin-top: 2px;
   overflow-wrap: anywhere;
 }
 .back-link {
@@ -271,6 +278,11 @@ time,
   font-weight: 500;
   text-decoration: none;
   white-space: nowrap;
+}
+.sidebar nav a:focus-visible,
+.row-link:focus-visible::after {
+  outline: 2px solid var(--accent);
+  outline-offset: -2px;
 }
 .sidebar nav a:hover {
   background: var(--raised);
@@ -428,9 +440,13 @@ tbody tr:has(.row-link):hover,
   font-weight: 600;
   text-decoration: none;
 }
+.row-link:focus-visible {
+  outline: 0;
+}
 .row-link::after {
   position: absolute;
   inset: 0;
+  border-radius: 19px;
   content: '';
 }
 .chevron {
@@ -705,6 +721,32 @@ select {
   .card {
     padding: 16px;
   }
+  .page-header > .actions,
+  .page-header > .actions > :not(.badge),
+  .toolbar > .actions,
+  .toolbar .button {
+    flex-grow: 1;
+  }
+  .page-header > :first-child {
+    flex-grow: 100;
+  }
+  .toolbar .field {
+    flex-basis: 136px;
+  }
+  .toolbar .field:has([type='date']) {
+    flex-basis: 170px;
+  }
+  .sidebar nav a {
+    gap: 6px;
+    padding: 0 10px;
+  }
+  .chips {
+    gap: 6px;
+  }
+  .chips a {
+    padding: 0 12px;
+  }
+  .back-link,
   .chips a {
     min-height: 44px;
   }

@@ -5,35 +5,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from frontrack.clubs.service import list_clubs
 from frontrack.console.forms import Form, list_options
+from frontrack.console.permission_titles import PERMISSION_GROUPS
 from frontrack.console.rendering import render_page
-from frontrack.staff.permissions import ROLE_PRESETS, Permission, Role
+from frontrack.staff.permissions import ROLE_PRESETS, Role
 
 EMAIL_TAKEN_MESSAGE = "Another account already has this email."
-
-PERMISSION_GROUPS = {
-    "Schedule and bookings": {
-        Permission.SCHEDULE_VIEW: "See the schedule",
-        Permission.BOOKINGS_VIEW: "See bookings",
-        Permission.ATTENDANCE_WRITE: "Check people in",
-    },
-    "Tours": {
-        Permission.TOURS_VIEW: "See tours",
-        Permission.TOURS_MANAGE: "Book and run tours",
-    },
-    "Doors": {
-        Permission.ACCESS_VIEW: "See door activity",
-        Permission.DOORS_UNLOCK: "Use Quick Unlock",
-        Permission.DOORS_MODE: "Change door modes",
-    },
-    "Members": {
-        Permission.MEMBERS_VIEW: "Look up members",
-        Permission.NOTES_WRITE: "Write member notes",
-        Permission.ACCOUNT_RESEND_AGREEMENT: "Resend agreements",
-        Permission.ACCOUNT_FREEZE: "Freeze and unfreeze",
-        Permission.ACCOUNT_CANCEL: "Cancel memberships",
-        Permission.ACCOUNT_WAIVE: "Waive fees",
-    },
-}
 
 
 def create_preset_form(**values: object) -> Form:

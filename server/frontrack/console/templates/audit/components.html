@@ -10,6 +10,9 @@
 {# The old and new value of one key. Of two lists, only the removed and added items show. #}
 {% macro change(entry, key) %}
 {% set old, new = entry.old_values.get(key), entry.new_values.get(key) %}
+{% if key == "permissions" %}
+{% set old, new = old and old | map("permission_title") | list, new and new | map("permission_title") | list %}
+{% endif %}
 {% if [old, new] | select("sequence") | reject("string") | reject("mapping") | list | length == 2 %}
 {% set removed, added = old | reject("in", new) | list, new | reject("in", old) | list %}
 {% if removed %}removed <del>{{ format_value(removed) }}</del>{{ ";" if added }}{% endif %}

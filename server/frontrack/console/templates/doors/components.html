@@ -5,5 +5,5 @@
 {% endmacro %}
 
 {% macro status_badge(door) %}
-{{ ui.badge("Online", "success") if door.online else ui.badge("Offline", "danger") }}
+{{ ui.badge("Online", "success") if door.online else ui.badge("Offline", "warning") }}
 {% endmacro %}
