@@ -70,18 +70,34 @@ interface ValueRowProps {
   label: string;
   value: string;
   valueColor?: ColorName;
+  /** Set on a row that shows its picker below itself instead of opening another view. */
+  expanded?: boolean;
   onPress?: () => void;
 }
 
-export function ValueRow({ label, value, valueColor, onPress }: ValueRowProps): ReactNode {
+export function ValueRow({
+  label,
+  value,
+  valueColor,
+  expanded,
+  onPress,
+}: ValueRowProps): ReactNode {
   const Container = onPress ? Touchable : View;
+  const disclosureIcon = expanded ? 'chevron-up' : 'chevron-down';
   return (
-    <Container accessible onPress={onPress} style={[styles.row, styles.valueRow]}>
+    <Container
+      accessible
+      aria-expanded={expanded}
+      onPress={onPress}
+      style={[styles.row, styles.valueRow]}
+    >
       <AppText color="secondary">{label}</AppText>
       <AppText color={valueColor} style={styles.value}>
         {value}
       </AppText>
-      {onPress && <Icon name="chevron-right" color="tertiary" />}
+      {onPress && (
+        <Icon name={expanded === undefined ? 'chevron-right' : disclosureIcon} color="tertiary" />
+      )}
     </Container>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../theme';
+import { sizes, spacing } from '../theme';
 import { AppText } from './AppText';
 
 interface SheetHeaderProps {
@@ -31,6 +31,11 @@ export function SheetHeader({ title, subtitle, leading, trailing }: SheetHeaderP
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.touchTarget,
+  },
   text: { flex: 1 },
 });

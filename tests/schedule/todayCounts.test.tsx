@@ -84,3 +84,9 @@ test('the counts move to the new day at the club’s midnight', async () => {
   await advanceTime(10_000);
   expect(ROUTES.map(getLastRequestedDate)).toEqual(ROUTES.map(() => '2027-01-13'));
 });
+
+test('Home lists the items that have not ended for a user without door permissions', async () => {
+  await launchSignedIn(USER);
+  expect(screen.getByRole('button', { name: /^Assessment/ })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Spin/ })).toBeNull();
+});

@@ -11,7 +11,8 @@ import { useToday } from '../../hooks/useClubClock';
 import { formatDate, formatTime, getClubDate } from '../../utils/clubTime';
 import { DOOR_MODES } from './doorModes';
 import { DoorModeSheet } from './DoorModeSheet';
-import { EmptySection, NO_DOORS } from './EmptySection';
+import { EmptySection } from '../../components/EmptySection';
+import { NO_DOORS } from './emptyContent';
 
 function describeConnection(door: Door, timezone: string, today: string): string {
   if (door.online) return 'Online';

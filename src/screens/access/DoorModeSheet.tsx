@@ -7,7 +7,7 @@ import { SheetHeader } from '../../components/SheetHeader';
 import { showSuccessToast } from '../../components/toast';
 import { QuerySheet } from '../common/QuerySheet';
 import { DOOR_MODES } from './doorModes';
-import { OptionList } from './OptionList';
+import { OptionList } from '../../components/OptionList';
 
 const MODES: DoorMode[] = ['locked', 'unlocked', 'scheduled'];
 const MODE_OPTIONS = MODES.map((mode) => {

@@ -11,7 +11,7 @@ import { useToday } from '../../hooks/useClubClock';
 import { addDays, formatDay } from '../../utils/clubTime';
 import { RESULTS } from './describeEvent';
 import { HistoryLimitNote } from './HistoryLimitNote';
-import { OptionList } from './OptionList';
+import { OptionList } from '../../components/OptionList';
 
 type FilterName = keyof AccessEventFilter;
 

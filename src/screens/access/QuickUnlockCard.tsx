@@ -5,7 +5,8 @@ import { type Door, useDoors } from '../../api/doors';
 import { RowGroup } from '../../components/Card';
 import { SectionHeader } from '../../components/SectionHeader';
 import { QueryState } from '../common/QueryState';
-import { EmptySection, NO_DOORS } from './EmptySection';
+import { EmptySection } from '../../components/EmptySection';
+import { NO_DOORS } from './emptyContent';
 import { QuickUnlockRow } from './QuickUnlockRow';
 
 function UnlockableDoors({ doors }: { doors: Door[] }): ReactNode {

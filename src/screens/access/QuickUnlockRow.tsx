@@ -9,6 +9,7 @@ import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
 import { showInfoToast } from '../../components/toast';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { colors, getTint, spacing } from '../../theme';
 import { DOOR_MODES } from './doorModes';
 import { Countdown, HoldProgress } from './UnlockProgress';
@@ -47,6 +48,7 @@ function getStatusText(door: Door, isPending: boolean, command: UnlockCommand | 
 export function QuickUnlockRow({ door }: { door: Door }): ReactNode {
   const { unlock, isPending, confirmedCommand, endCountdown } = useQuickUnlock(door);
   const [isConfirming, setIsConfirming] = useState(false);
+  const isNarrow = useIsNarrow();
   const isOpen = confirmedCommand !== null;
   const disabled = !door.online || isPending || isOpen;
   const statusText = getStatusText(door, isPending, confirmedCommand);
@@ -82,7 +84,11 @@ export function QuickUnlockRow({ door }: { door: Door }): ReactNode {
         titleColor={door.online ? 'text' : 'tertiary'}
         detail={statusText}
         detailColor={isOpen ? 'success' : 'secondary'}
-        trailing={<View style={styles.trailing}>{renderTrailing()}</View>}
+        trailing={
+          <View style={[styles.trailing, isNarrow && styles.narrowTrailing]}>
+            {renderTrailing()}
+          </View>
+        }
         style={styles.row}
         pressedStyle={null}
         disabled={disabled}
@@ -116,5 +122,6 @@ const styles = StyleSheet.create({
   open: { backgroundColor: getTint('success').backgroundColor },
   // One width for every state keeps the row's height, and so the other doors' positions, constant.
   trailing: { width: '30%', alignItems: 'flex-end' },
+  narrowTrailing: { width: '25%' },
   hint: { textAlign: 'right' },
 });

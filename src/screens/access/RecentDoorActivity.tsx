@@ -9,7 +9,8 @@ import { TextLink } from '../../components/TextLink';
 import { useToday } from '../../hooks/useClubClock';
 import { QueryState } from '../common/QueryState';
 import { AccessEventRow } from './AccessEventRow';
-import { EmptySection, NO_EVENTS } from './EmptySection';
+import { EmptySection } from '../../components/EmptySection';
+import { NO_EVENTS } from './emptyContent';
 
 const EVENT_COUNT = 5;
 

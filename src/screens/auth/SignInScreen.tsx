@@ -64,7 +64,7 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>): ReactN
 
   return (
     <Screen>
-      <FormScrollView>
+      <FormScrollView contentStyle={styles.content}>
         <View style={styles.introduction}>
           <Logo />
           <AppText variant="title" role="heading" style={styles.title}>
@@ -112,6 +112,7 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>): ReactN
 }
 
 const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.xl },
   introduction: { gap: spacing.xs, marginTop: 52, marginBottom: spacing.sm },
   title: { marginTop: spacing.lg },
   forgotPassword: { alignSelf: 'flex-end', marginVertical: spacing.xs },

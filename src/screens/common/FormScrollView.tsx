@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { spacing } from '../../theme';
@@ -8,13 +8,18 @@ import { useContentPadding } from './scrolling';
 // Room below the focused field for a link and the submit button.
 const KEYBOARD_CLEARANCE = 140;
 
+interface FormScrollViewProps {
+  contentStyle?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
 /** The body of a Screen with text fields. */
-export function FormScrollView({ children }: { children: ReactNode }): ReactNode {
+export function FormScrollView({ contentStyle, children }: FormScrollViewProps): ReactNode {
   return (
     <KeyboardAwareScrollView
       bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[useContentPadding(), styles.content]}
+      contentContainerStyle={[useContentPadding(), styles.content, contentStyle]}
     >
       {children}
     </KeyboardAwareScrollView>
@@ -22,5 +27,5 @@ export function FormScrollView({ children }: { children: ReactNode }): ReactNode
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: spacing.lg, paddingHorizontal: spacing.xl },
+  content: { flexGrow: 1, gap: spacing.lg },
 });

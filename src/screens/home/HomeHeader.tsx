@@ -8,6 +8,7 @@ import { Avatar } from '../../components/Avatar';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { useTimezoneLabel } from '../../hooks/useClubClock';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useClockStore } from '../../store/clock';
 import { spacing } from '../../theme';
 import { getPartOfDay } from '../../utils/clubTime';
@@ -18,6 +19,7 @@ export function HomeHeader(): ReactNode {
   const navigation = useNavigation();
   const { user, club } = useStaff();
   const partOfDay = useClockStore(({ now }) => getPartOfDay(now, club.timezone));
+  const isNarrow = useIsNarrow();
   const clubLabel = joinDetails(club.name, useTimezoneLabel() ?? club.city);
   return (
     <View style={styles.header}>
@@ -38,7 +40,12 @@ export function HomeHeader(): ReactNode {
           </AppText>
           <Icon name="chevron-down" size={16} color="accentLight" />
         </Touchable>
-        <AppText variant="title" role="heading" numberOfLines={2} style={styles.greeting}>
+        <AppText
+          variant={isNarrow ? 'heading' : 'title'}
+          role="heading"
+          numberOfLines={2}
+          style={!isNarrow && styles.greeting}
+        >
           Good {partOfDay.toLowerCase()}, {getFirstName(user.name)}
         </AppText>
       </View>

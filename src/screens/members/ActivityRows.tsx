@@ -14,7 +14,7 @@ import { BOOKING_CATEGORIES } from '../bookings/bookingLabels';
 import { useClubTime } from './useClubTime';
 
 const ACTIVITY_ICONS: Record<MemberActivity['kind'], IconName> = {
-  door: 'login',
+  door: 'exit-to-app',
   class: 'dumbbell',
   appointment: 'account-clock-outline',
   service: BOOKING_CATEGORIES.service.icon,
@@ -44,7 +44,7 @@ export function UpcomingBookingRow({ booking }: { booking: MemberActivity }): Re
 
   return (
     <ListRow
-      leading={<IconTile icon={ACTIVITY_ICONS[kind]} tone="violet" />}
+      leading={<IconTile icon={ACTIVITY_ICONS[kind]} tone={kind === 'class' ? 'violet' : 'info'} />}
       title={title}
       detail={joinDetails(formatInstant(occursAt), !isAtActiveClub && club.name)}
       onPress={canOpen ? openDate : undefined}

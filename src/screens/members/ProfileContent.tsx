@@ -55,7 +55,7 @@ export function ProfileContent({ member }: { member: MemberProfile }): ReactNode
       <View style={styles.sections}>
         <ProfileSection
           title="Notes"
-          emptyText="No notes yet"
+          empty={{ icon: 'note-outline', title: 'No notes yet' }}
           fullList={{
             count: member.noteCount,
             onOpen: () => navigation.navigate('MemberNotes', { memberId: member.id }),
@@ -70,19 +70,25 @@ export function ProfileContent({ member }: { member: MemberProfile }): ReactNode
             />
           ))}
         </ProfileSection>
-        <ProfileSection title="Upcoming bookings" emptyText="Nothing booked">
+        <ProfileSection
+          title="Upcoming bookings"
+          empty={{ icon: 'calendar-blank-outline', title: 'Nothing booked' }}
+        >
           {member.upcomingBookings.map((booking) => (
             <UpcomingBookingRow key={booking.id} booking={booking} />
           ))}
         </ProfileSection>
-        <ProfileSection title="Recent check-ins" emptyText="No check-ins yet">
+        <ProfileSection
+          title="Recent check-ins"
+          empty={{ icon: 'exit-to-app', title: 'No check-ins yet' }}
+        >
           {member.recentCheckIns.map((checkIn) => (
             <CheckInRow key={checkIn.id} checkIn={checkIn} />
           ))}
         </ProfileSection>
         <ProfileSection
           title="Account history"
-          emptyText="No account actions yet"
+          empty={{ icon: 'history', title: 'No account actions yet' }}
           fullList={{
             count: member.accountActionCount,
             onOpen: () => navigation.navigate('AccountHistory', { memberId: member.id }),
@@ -92,7 +98,10 @@ export function ProfileContent({ member }: { member: MemberProfile }): ReactNode
             <AccountActionRow key={action.id} action={action} member={member} />
           ))}
         </ProfileSection>
-        <ProfileSection title="Contact" emptyText="No phone number or email address">
+        <ProfileSection
+          title="Contact"
+          empty={{ icon: 'phone-off-outline', title: 'No phone number or email address' }}
+        >
           {member.phone ? <ValueRow label="Phone" value={member.phone} /> : null}
           {member.email ? <ValueRow label="Email" value={member.email} /> : null}
         </ProfileSection>

@@ -1,8 +1,8 @@
 import { Children, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { Card, RowGroup } from '../../components/Card';
+import { RowGroup } from '../../components/Card';
+import { type EmptyContent, EmptySection } from '../../components/EmptySection';
 import { SectionHeader } from '../../components/SectionHeader';
 import { TextLink } from '../../components/TextLink';
 
@@ -10,7 +10,7 @@ const COLLAPSED_ROW_COUNT = 3;
 
 interface ProfileSectionProps {
   title: string;
-  emptyText: string;
+  empty: EmptyContent;
   /** A screen with every row. It is linked when `count` is above the number of `children`. */
   fullList?: { count: number; onOpen: () => void };
   children: ReactNode;
@@ -18,7 +18,7 @@ interface ProfileSectionProps {
 
 export function ProfileSection({
   title,
-  emptyText,
+  empty,
   fullList,
   children,
 }: ProfileSectionProps): ReactNode {
@@ -46,9 +46,7 @@ export function ProfileSection({
       {rows.length > 0 ? (
         <RowGroup>{isExpanded ? rows : rows.slice(0, COLLAPSED_ROW_COUNT)}</RowGroup>
       ) : (
-        <Card>
-          <AppText color="secondary">{emptyText}</AppText>
-        </Card>
+        <EmptySection {...empty} />
       )}
     </View>
   );

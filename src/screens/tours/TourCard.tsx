@@ -68,13 +68,13 @@ export function TourCard({ tour, showDate, offerArrivalNow, onOpen }: TourCardPr
             </AppText>
             <Badge {...STATUS_BADGES[tour.status]} />
           </View>
-          <ProgressLine tour={tour} />
           {showDate && (
-            <AppText variant="detail" color="tertiary" numberOfLines={1}>
+            <AppText variant="detail" color="secondary" numberOfLines={1}>
               {formatDayAndTime(tour.startsAt, club.timezone, today)}
               {tour.prospectPhone ? ` · ${tour.prospectPhone}` : null}
             </AppText>
           )}
+          <ProgressLine tour={tour} />
           {showDate && tour.note ? (
             <AppText variant="detail" numberOfLines={2} style={styles.note}>
               {tour.note}

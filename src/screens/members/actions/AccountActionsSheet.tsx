@@ -20,7 +20,12 @@ export function AccountActionsSheet({ member, onClose }: AccountActionsSheetProp
   return (
     <QuerySheet label="Account actions" onClose={onClose}>
       {selectedType ? (
-        <ActionFlow type={selectedType} member={member} onClose={onClose} />
+        <ActionFlow
+          type={selectedType}
+          member={member}
+          onBack={() => setSelectedType(null)}
+          onClose={onClose}
+        />
       ) : (
         <>
           <SheetHeader title="Account actions" subtitle={member.name} />

@@ -36,15 +36,17 @@ function describeActionError(error: ApiError): Message {
 interface ActionFlowProps {
   type: AccountActionType;
   member: MemberProfile;
+  onBack: () => void;
   onClose: () => void;
 }
 
 /** The steps of one action: its form, its confirmations and, unless it is done at once, its result. */
-export function ActionFlow({ type, member, onClose }: ActionFlowProps): ReactNode {
+export function ActionFlow({ type, member, onBack, onClose }: ActionFlowProps): ReactNode {
   const [step, setStep] = useState<Step>({ name: 'form' });
   const [draft, setDraft] = useState<ActionDraft>({ amount: '', reason: '' });
   const createAction = useCreateAccountAction(member.id);
-  useDiscardGuard(step.name !== 'result' && draft.reason.trim() !== '');
+  const hasDraft = draft.reason.trim() !== '';
+  useDiscardGuard(step.name !== 'result' && hasDraft);
 
   const sendAction = async (values: AccountActionValues): Promise<void> => {
     const result = await createAction.run(values, { describe: describeActionError });
@@ -67,6 +69,7 @@ export function ActionFlow({ type, member, onClose }: ActionFlowProps): ReactNod
         type={type}
         member={member}
         draft={draft}
+        onBack={hasDraft ? undefined : onBack}
         onChange={setDraft}
         onSubmit={(values) => {
           Keyboard.dismiss();

@@ -5,6 +5,7 @@ import type { AccountActionType, AccountActionValues } from '../../../api/accoun
 import type { MemberProfile } from '../../../api/members';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
+import { IconButton } from '../../../components/IconButton';
 import { SheetHeader } from '../../../components/SheetHeader';
 import { TextField } from '../../../components/TextField';
 import { TextLink } from '../../../components/TextLink';
@@ -40,6 +41,7 @@ interface ActionFormProps {
   type: AccountActionType;
   member: MemberProfile;
   draft: ActionDraft;
+  onBack?: () => void;
   onChange: (draft: ActionDraft) => void;
   onSubmit: (values: AccountActionValues) => void;
 }
@@ -48,6 +50,7 @@ export function ActionForm({
   type,
   member,
   draft,
+  onBack,
   onChange,
   onSubmit,
 }: ActionFormProps): ReactNode {
@@ -74,6 +77,9 @@ export function ActionForm({
         leading={<ActionIcon type={type} />}
         title={title}
         subtitle={isWaiver ? `${member.name} owes ${balance}` : member.name}
+        trailing={
+          onBack && <IconButton icon="close" label="Back to account actions" onPress={onBack} />
+        }
       />
       {isWaiver && (
         <TextField

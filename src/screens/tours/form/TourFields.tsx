@@ -93,6 +93,7 @@ export function TourFields({
         label={label}
         value={value}
         valueColor={label === expandedLabel ? 'accentLight' : 'text'}
+        expanded={label === expandedLabel}
         onPress={() => {
           Keyboard.dismiss();
           setExpandedLabel(label === expandedLabel ? null : label);

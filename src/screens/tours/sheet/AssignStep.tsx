@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTourAssignees } from '../../../api/tours';
 import { Avatar } from '../../../components/Avatar';
 import { IconTile } from '../../../components/IconTile';
-import { OptionRow } from '../../../components/OptionRow';
+import { OptionList } from '../../../components/OptionList';
 import { QueryState } from '../../common/QueryState';
 import { useTourChanges } from '../useTourChanges';
 import { StepHeader } from './StepHeader';
@@ -21,24 +21,25 @@ export function AssignStep({ tour, onBack, onDone }: StepProps): ReactNode {
     <>
       <StepHeader title="Assign to" subtitle={tour.prospectName} onBack={onBack} />
       <QueryState compact query={query} subject="the team">
-        {(assignees) =>
-          assignees.map(({ id, name }) => (
-            <OptionRow
-              key={id}
-              title={name}
-              leading={<Avatar name={name} size={38} />}
-              selected={id === tour.assignedStaffId}
-              onPress={() => assignTour(id)}
-            />
-          ))
-        }
+        {(assignees) => (
+          <OptionList
+            options={[
+              ...assignees.map(({ id, name }) => ({
+                value: id,
+                title: name,
+                leading: <Avatar name={name} size={38} />,
+              })),
+              {
+                value: null,
+                title: 'Unassigned',
+                leading: <IconTile icon="account-off-outline" tone="neutral" />,
+              },
+            ]}
+            value={tour.assignedStaffId}
+            onSelect={assignTour}
+          />
+        )}
       </QueryState>
-      <OptionRow
-        title="Unassigned"
-        leading={<IconTile icon="account-off-outline" tone="neutral" />}
-        selected={tour.assignedStaffId === null}
-        onPress={() => assignTour(null)}
-      />
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
 import { Button } from '../../../components/Button';
+import { IconTile } from '../../../components/IconTile';
 import { isNoteTooLong, NoteField } from '../../../components/NoteField';
 import { useTourChanges } from '../useTourChanges';
 import { StepHeader } from './StepHeader';
@@ -18,7 +19,8 @@ export function NoteStep({ tour, onBack, onDone }: StepProps): ReactNode {
   return (
     <>
       <StepHeader
-        title="Add note"
+        leading={<IconTile icon="note-plus-outline" tone="accent" />}
+        title="New note"
         subtitle={tour.prospectName}
         hasDraft={hasNote}
         onBack={onBack}

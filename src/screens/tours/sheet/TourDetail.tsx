@@ -53,7 +53,7 @@ export function TourDetail({ tour, query, onOpenStep, onClose }: TourDetailProps
           <AppText variant="detail" color="secondary">
             {joinDetails(
               formatDayAndTime(tour.startsAt, club.timezone, today),
-              tour.source && SOURCE_LABELS[tour.source],
+              tour.source && tour.source !== 'other' && SOURCE_LABELS[tour.source],
             )}
           </AppText>
         </View>
