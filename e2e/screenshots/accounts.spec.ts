@@ -102,6 +102,9 @@ test('console clubs and audit log', async ({ page }) => {
   await signInToConsole(page, server);
   await page.getByRole('link', { name: 'Clubs' }).click();
   await captureConsolePage(page, 'clubs');
+  await page.getByRole('link', { name: 'Add club' }).click();
+  await captureConsolePage(page, 'club-new');
+  await page.goBack();
   await page.getByRole('link', { name: 'Harbor Point' }).click();
   await captureConsolePage(page, 'club');
   await page.getByLabel('City').fill('La Jolla');

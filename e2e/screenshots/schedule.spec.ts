@@ -20,10 +20,10 @@ async function closeSheet(page: Page) {
   await getButton(page, 'Close').click();
 }
 
-async function captureHomeAndTabs(page: Page, state: string) {
-  for (const tab of ['Home', 'Schedule', 'Bookings']) {
+async function captureDayTabs(page: Page, state: string) {
+  for (const tab of ['Schedule', 'Bookings']) {
     await openTab(page, tab);
-    await captureScreen(page, `${tab === 'Home' ? 'home-counts' : tab.toLowerCase()}-${state}`);
+    await captureScreen(page, `${tab.toLowerCase()}-${state}`);
   }
 }
 
@@ -78,7 +78,6 @@ test('Bookings and a booking', async ({ page }) => {
 
 test('the trainer', async ({ page }) => {
   await signIn(page, server, 'trainer');
-  await captureScreen(page, 'home-counts-trainer');
   await openTab(page, 'Schedule');
   await openFeaturedClass(page);
   await captureScreen(page, 'schedule-roster-trainer');
@@ -86,13 +85,13 @@ test('the trainer', async ({ page }) => {
 
 test('empty', async ({ page }) => {
   await signIn(page, server, 'operator', 'Harbor Point');
-  await captureHomeAndTabs(page, 'empty');
+  await captureDayTabs(page, 'empty');
 });
 
 test('loading', async ({ page }) => {
   await page.route(DAY_LISTS, () => {});
   await signIn(page, server, 'staff');
-  await captureHomeAndTabs(page, 'loading');
+  await captureDayTabs(page, 'loading');
 });
 
 test('error', async ({ page }) => {
@@ -100,7 +99,7 @@ test('error', async ({ page }) => {
     route.fulfill({ status: 500, json: { code: 'internal_error' } }),
   );
   await signIn(page, server, 'staff');
-  await captureHomeAndTabs(page, 'error');
+  await captureDayTabs(page, 'error');
 });
 
 test('offline', async ({ page, context }) => {
@@ -111,7 +110,7 @@ test('offline', async ({ page, context }) => {
   await getButton(page, 'Check in José Álvarez').click();
   await captureScreen(page, 'schedule-roster-offline');
   await closeSheet(page);
-  await captureHomeAndTabs(page, 'offline');
+  await captureDayTabs(page, 'offline');
   await openTab(page, 'Schedule');
   await getButton(page, /^Power Yoga/).click();
   await captureScreen(page, 'schedule-roster-error');

@@ -35,13 +35,12 @@ test('no club', async ({ page }) => {
   await captureScreen(page, 'no-club');
 });
 
-test('Club Picker, Home and Settings', async ({ page }) => {
+test('Club Picker and Settings', async ({ page }) => {
   await openApp(page, server);
   await submitSignIn(page, getEmail('operator'));
   await expect(getText(page, 'Choose your club')).toBeVisible();
   await captureScreen(page, 'club-picker');
   await getButton(page, /Riverside/).click();
-  await captureScreen(page, 'home');
   await getButton(page, 'Settings').click();
   await captureScreen(page, 'settings');
   await getButton(page, /Active club/).click();
