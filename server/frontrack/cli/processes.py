@@ -1,5 +1,7 @@
 """The long-running commands. Each imports its server library itself, so others start quickly."""
 
+import gc
+
 import click
 import structlog
 
@@ -35,8 +37,11 @@ def serve_api(host: str, port: int) -> None:
     settings = load_settings(Settings)
     configure_logging()
     logger.info("server_starting", host=host, port=port)
+    app = RequestLogMiddleware(create_app(settings))
+    # Otherwise each full garbage collection stalls every request while it scans all loaded code.
+    gc.freeze()
     uvicorn.run(
-        RequestLogMiddleware(create_app(settings)),
+        app,
         host=host,
         port=port,
         # uvloop leaves a burst of new connections in the kernel's queue while it is busy, where

@@ -42,21 +42,24 @@ def fold_character(character: str) -> str:
     return re.sub("[^a-z0-9]", "", anyascii(character).lower())
 
 
+def fold_text(text: str) -> str:
+    return "".join(map(fold_character, text))
+
+
 def split_at_matches(text: str, terms: list[str]) -> list[TextSegment]:
     """Mark one occurrence of each term in `text`, preferring the start of a word."""
-    folded_text = "".join(map(fold_character, text))
+    folded_text = fold_text(text)
+    found_terms = [term for term in map(fold_text, terms) if term and term in folded_text]
+    if not found_terms:
+        return [TextSegment(text=text, is_match=False)] if text else []
     source_indexes = [i for i, character in enumerate(text) for _ in fold_character(character)]
     matched_indexes: set[int] = set()
-    for term in terms:
-        folded_term = "".join(map(fold_character, term))
+    for term in found_terms:
         spans = [
             range(source_indexes[match.start()], source_indexes[match.end() - 1] + 1)
-            for match in re.finditer(folded_term, folded_text)
-            if folded_term
+            for match in re.finditer(term, folded_text)
         ]
-        matched_indexes.update(
-            min(spans, key=lambda span: text[: span.start][-1:].isalnum(), default=())
-        )
+        matched_indexes.update(min(spans, key=lambda span: text[: span.start][-1:].isalnum()))
     return [
         TextSegment(text="".join(text[index] for index in indexes), is_match=is_match)
         for is_match, indexes in groupby(range(len(text)), matched_indexes.__contains__)
