@@ -21,9 +21,9 @@ test('sign-in states', async ({ page, context }) => {
 });
 
 test('expired session', async ({ page }) => {
+  await page.clock.install();
   await signIn(page, server, 'staff');
-  await page.clock.setFixedTime(Date.now() + 13 * 60 * 60 * 1000);
-  await page.reload();
+  await page.clock.fastForward('13:00:00');
   await expect(getText(page, 'Your session has ended')).toBeVisible();
   await captureScreen(page, 'sign-in-expired');
 });

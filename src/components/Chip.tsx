@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useCallback, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { colors, getTint, radius, sizes, spacing } from '../theme';
@@ -50,12 +50,27 @@ export function Chip({
   );
 }
 
+interface ChipRowProps {
+  wrap?: boolean;
+  /** Keeps the last chip in view, for when it is the selected one. */
+  scrollToEnd?: boolean;
+  children: ReactNode;
+}
+
 /** Chips in one line that scrolls from edge to edge, or in several with `wrap`. */
-export function ChipRow({ wrap, children }: { wrap?: boolean; children: ReactNode }): ReactNode {
+export function ChipRow({ wrap, scrollToEnd, children }: ChipRowProps): ReactNode {
+  const scrollView = useRef<ScrollView>(null);
+  const revealLastChip = useCallback(() => {
+    if (scrollToEnd) scrollView.current?.scrollToEnd({ animated: false });
+  }, [scrollToEnd]);
+  useEffect(revealLastChip, [revealLastChip]);
+
   if (wrap) return <View style={styles.wrappingRow}>{children}</View>;
   return (
     <ScrollView
+      ref={scrollView}
       horizontal
+      onContentSizeChange={revealLastChip}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scrollingRow}

@@ -12,6 +12,7 @@ import { Notice } from '../../components/Notice';
 import { PasswordField } from '../../components/PasswordField';
 import type { TextFieldHandle } from '../../components/TextField';
 import { TextLink } from '../../components/TextLink';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import type { StackScreenProps } from '../../navigation/routes';
 import { signIn } from '../../session/lifecycle';
 import { useConnectivityStore } from '../../store/connectivity';
@@ -53,6 +54,7 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>): ReactN
   const [isSubmitted, setIsSubmitted] = useState(false);
   const [error, setError] = useState<ApiError | null>(null);
   const passwordField = useRef<TextFieldHandle>(null);
+  const isNarrow = useIsNarrow();
   const write = useWrite({ send: signIn });
 
   const submit = async (): Promise<void> => {
@@ -65,7 +67,7 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>): ReactN
   return (
     <Screen>
       <FormScrollView contentStyle={styles.content}>
-        <View style={styles.introduction}>
+        <View style={[styles.introduction, !isNarrow && styles.topMargin]}>
           <Logo />
           <AppText variant="title" role="heading" style={styles.title}>
             Sign in to Frontrack
@@ -113,7 +115,8 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>): ReactN
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.xl },
-  introduction: { gap: spacing.xs, marginTop: 52, marginBottom: spacing.sm },
+  introduction: { gap: spacing.xs, marginBottom: spacing.sm },
+  topMargin: { marginTop: 52 },
   title: { marginTop: spacing.lg },
   forgotPassword: { alignSelf: 'flex-end', marginVertical: spacing.xs },
   footer: {

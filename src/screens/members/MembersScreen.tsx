@@ -23,7 +23,7 @@ export function MembersScreen(): ReactNode {
           />
           <SearchField
             label="Search members"
-            placeholder="Name, member number or phone"
+            placeholder="Name, number or phone"
             onSearch={setQuery}
           />
         </>

@@ -1,8 +1,10 @@
 import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useStaff } from '../../api/staffContext';
 import type { Role } from '../../api/types';
+import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
 import { Card, RowGroup } from '../../components/Card';
@@ -32,14 +34,17 @@ export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): Re
   return (
     <Screen header={<ScreenHeader title="Settings" onBack={navigation.goBack} />}>
       <ScreenScrollView>
-        <Card padded={false}>
-          <ListRow
-            leading={<Avatar name={user.name} size={56} />}
-            title={user.name}
-            detail={user.email}
-            trailing={<Badge {...ROLE_BADGES[user.role]} />}
-            style={{ paddingVertical: spacing.lg - 2 }}
-          />
+        <Card style={styles.account}>
+          <Avatar name={user.name} size={56} />
+          <View style={styles.identity}>
+            <View style={styles.names}>
+              <AppText variant="section">{user.name}</AppText>
+              <AppText variant="detail" color="secondary" numberOfLines={1} ellipsizeMode="middle">
+                {user.email}
+              </AppText>
+            </View>
+            <Badge {...ROLE_BADGES[user.role]} />
+          </View>
         </Card>
         <RowGroup>
           <ListRow
@@ -75,3 +80,10 @@ export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): Re
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  account: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  // The badge moves below a long name or email.
+  identity: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
+  names: { flexGrow: 1, maxWidth: '100%', gap: 1 },
+});

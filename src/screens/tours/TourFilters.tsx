@@ -30,7 +30,7 @@ export function TourFilters({
 }: TourFiltersProps): ReactNode {
   const { user } = useStaff();
   return (
-    <ChipRow>
+    <ChipRow scrollToEnd={filter === 'followUps'}>
       {onShowToday && <Chip icon="calendar-today" label="Today" onPress={onShowToday} />}
       {FILTERS.map(({ value, label }) => {
         const count =
