@@ -1,26 +1,35 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode, use, useDeferredValue } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { CalendarProvider, type DateData, WeekCalendar } from 'react-native-calendars';
 
 import { spacing } from '../theme';
-import { countDaysBetween, formatDate } from '../utils/clubTime';
+import { countDaysBetween, formatDate, isInSameWeek } from '../utils/clubTime';
 import { CalendarDay, DateSelectionContext } from './CalendarDay';
 
 const STRIP_HEIGHT = 74;
 const THEME = { calendarBackground: 'transparent' };
 
+/** The library mounts 11 weeks at once, so days outside the selected week render afterwards. */
 function StripDay({ date }: { date?: DateData }): ReactNode {
-  return <CalendarDay date={date} showWeekday />;
+  const selectedDate = use(DateSelectionContext)?.date;
+  const isInView = Boolean(date && selectedDate && isInSameWeek(date.dateString, selectedDate));
+  const isRendered = useDeferredValue(true, isInView);
+  return isRendered && <CalendarDay date={date} showWeekday />;
 }
 
 interface DateStripProps {
   date: string;
   today: string;
+  /** Pass a stable function: a new one re-renders every day. */
   onSelect: (date: string) => void;
 }
 
 /** One week of days from edge to edge; a swipe turns to another week. */
-export function DateStrip({ date, today, onSelect }: DateStripProps): ReactNode {
+export const DateStrip = memo(function DateStrip({
+  date,
+  today,
+  onSelect,
+}: DateStripProps): ReactNode {
   const { width } = useWindowDimensions();
 
   const handleDateChange = (newDate: string): void => {
@@ -50,7 +59,7 @@ export function DateStrip({ date, today, onSelect }: DateStripProps): ReactNode 
       </CalendarProvider>
     </DateSelectionContext>
   );
-}
+});
 
 const styles = StyleSheet.create({
   strip: {

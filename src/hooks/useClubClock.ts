@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { useStaff } from '../api/staffContext';
 import type { Club } from '../api/types';
@@ -29,5 +29,9 @@ export function useTimezoneLabel(club?: Club): string | null {
 export function useSelectedDate(initialDate?: string): [string, (date: string) => void] {
   const today = useToday();
   const [otherDate, setOtherDate] = useState(initialDate === today ? undefined : initialDate);
-  return [otherDate ?? today, (date) => setOtherDate(date === today ? undefined : date)];
+  const selectDate = useCallback(
+    (date: string) => setOtherDate(date === today ? undefined : date),
+    [today],
+  );
+  return [otherDate ?? today, selectDate];
 }

@@ -6,6 +6,7 @@ import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 import { addDays as addCalendarDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
+import { isSameISOWeek } from 'date-fns/isSameISOWeek';
 
 export type Instant = string | number;
 
@@ -74,6 +75,11 @@ export function addDays(date: string, dayCount: number): string {
 
 export function countDaysBetween(startDate: string, endDate: string): number {
   return differenceInCalendarDays(parseDate(endDate), parseDate(startDate));
+}
+
+/** Weeks start on Monday. */
+export function isInSameWeek(date: string, otherDate: string): boolean {
+  return isSameISOWeek(parseDate(date), parseDate(otherDate));
 }
 
 /** Formats `date` with a date-fns pattern, such as "EEEE, MMMM d". */

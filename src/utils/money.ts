@@ -3,12 +3,15 @@ import { BigNumber } from 'bignumber.js';
 // A decimal keypad has a comma or a point, depending on the phone's region.
 const AMOUNT_PATTERN = /^(\d+[.,]?\d{0,2}|[.,]\d{1,2})$/;
 
+// Constructing a formatter costs far more than using one.
+const formatters = new Map<string, Intl.NumberFormat>();
+
 export function formatMoney(cents: number, currency: string): string {
-  return new Intl.NumberFormat('en-US', {
-    style: 'currency',
-    currency,
-    minimumFractionDigits: 2,
-  }).format(cents / 100);
+  const formatter =
+    formatters.get(currency) ??
+    new Intl.NumberFormat('en-US', { style: 'currency', currency, minimumFractionDigits: 2 });
+  formatters.set(currency, formatter);
+  return formatter.format(cents / 100);
 }
 
 /** Returns "$" for USD, and the code for a currency without a symbol. */

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Booking } from '../../api/bookings';
@@ -13,10 +13,13 @@ import { BOOKING_STATUSES } from './bookingLabels';
 
 interface BookingRowProps {
   booking: Booking;
-  onPress: () => void;
+  onOpen: (bookingId: string) => void;
 }
 
-export function BookingRow({ booking, onPress }: BookingRowProps): ReactNode {
+export const BookingRow = memo(function BookingRow({
+  booking,
+  onOpen,
+}: BookingRowProps): ReactNode {
   const { timezone } = useStaff().club;
   const { resourceName, memberName, startsAt } = booking;
   const status = BOOKING_STATUSES[booking.status];
@@ -35,11 +38,11 @@ export function BookingRow({ booking, onPress }: BookingRowProps): ReactNode {
           memberName,
           status.label,
         )}
-        onPress={onPress}
+        onPress={() => onOpen(booking.id)}
         style={styles.row}
       />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({ row: { minHeight: 66 } });

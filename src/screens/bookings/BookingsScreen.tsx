@@ -35,7 +35,7 @@ function BookingList({ date, category, onSelectCategory }: BookingListProps): Re
   const allBookings = query.data ?? [];
   const bookings = allBookings.filter((booking) => booking.category === category);
   const otherCategory = category === 'service' ? 'facility' : 'service';
-  const { listProps } = useTimeline(date, bookings);
+  const { items, listProps } = useTimeline(date, bookings);
   const [openBookingId, setOpenBookingId] = useState<string>();
   const openBooking = bookings.find(({ id }) => id === openBookingId);
   // The sheet closes under the member's profile, and is back on return.
@@ -50,13 +50,13 @@ function BookingList({ date, category, onSelectCategory }: BookingListProps): Re
         {...listProps}
         query={query}
         subject="the bookings"
-        getItems={() => bookings}
+        getItems={() => items}
         renderItem={({ item, index }) => {
           const title = getPartOfDay(item.startsAt, club.timezone);
           return (
             <>
-              {title !== getGroupTitle(bookings[index - 1]) && <GroupLabel title={title} />}
-              <BookingRow booking={item} onPress={() => setOpenBookingId(item.id)} />
+              {title !== getGroupTitle(items[index - 1]) && <GroupLabel title={title} />}
+              <BookingRow booking={item} onOpen={setOpenBookingId} />
             </>
           );
         }}

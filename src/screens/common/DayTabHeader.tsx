@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useCallback } from 'react';
 
 import { useStaff } from '../../api/staffContext';
 import { DateStrip } from '../../components/DateStrip';
@@ -29,8 +29,10 @@ export function DayTabHeader({ title, date, children }: DayTabHeaderProps): Reac
   const today = useToday();
   const timezoneLabel = useTimezoneLabel();
   const dateLabel = formatDate(date, getDatePattern(date, today, timezoneLabel !== null));
-  const selectDate = (newDate: string): void =>
-    navigation.setParams({ date: newDate === today ? undefined : newDate });
+  const selectDate = useCallback(
+    (newDate: string) => navigation.setParams({ date: newDate === today ? undefined : newDate }),
+    [navigation, today],
+  );
   return (
     <>
       <ScreenHeader title={title} subtitle={joinDetails(dateLabel, club.name, timezoneLabel)}>

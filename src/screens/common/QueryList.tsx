@@ -8,6 +8,9 @@ import { getVisibleData, QueryState } from './QueryState';
 import { type ScreenQuery, useScreenQuery } from './screenQueries';
 import { useContentPadding, useRefreshControl } from './scrolling';
 
+// The default keeps 21 screens of rows mounted.
+const MOUNTED_SCREEN_COUNT = 5;
+
 type Paging = Pick<UseInfiniteQueryResult, 'hasNextPage'> & {
   fetchNextPage: () => Promise<unknown>;
 };
@@ -40,6 +43,7 @@ export function QueryList<Data, Item>({
   return (
     <FlatList
       data={data === undefined ? [] : getItems(data)}
+      windowSize={MOUNTED_SCREEN_COUNT}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       refreshControl={useRefreshControl()}

@@ -27,7 +27,7 @@ function RemainingItems({ items }: { items: ScheduleItem[] }): ReactNode {
         <EmptySection icon="calendar-blank-outline" title="Nothing more today" />
       )}
       {remainingItems.slice(0, ITEM_COUNT).map((item) => (
-        <ScheduleRow key={item.id} item={item} onPress={() => setOpenItemId(item.id)} />
+        <ScheduleRow key={item.id} item={item} onOpen={setOpenItemId} />
       ))}
       {openItem && isFocused && (
         <RosterSheet item={openItem} onClose={() => setOpenItemId(undefined)} />

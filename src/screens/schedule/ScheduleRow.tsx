@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ScheduleItem } from '../../api/schedule';
@@ -15,10 +15,13 @@ import { CapacityBar } from './CapacityBar';
 
 interface ScheduleRowProps {
   item: ScheduleItem;
-  onPress: () => void;
+  onOpen: (itemId: string) => void;
 }
 
-export function ScheduleRow({ item, onPress }: ScheduleRowProps): ReactNode {
+export const ScheduleRow = memo(function ScheduleRow({
+  item,
+  onOpen,
+}: ScheduleRowProps): ReactNode {
   const { club } = useStaff();
   const hasEnded = useClockStore(({ now }) => Date.parse(item.endsAt) <= now);
   const color = hasEnded ? 'tertiary' : 'text';
@@ -45,12 +48,12 @@ export function ScheduleRow({ item, onPress }: ScheduleRowProps): ReactNode {
           detail,
           `${item.bookedCount} of ${item.capacity} booked`,
         )}
-        onPress={onPress}
+        onPress={() => onOpen(item.id)}
         style={styles.row}
       />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { minHeight: 66 },

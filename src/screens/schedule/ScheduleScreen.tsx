@@ -23,10 +23,10 @@ const FILTERS: { kind?: ScheduleKind; label: string }[] = [
 
 function ScheduleList({ date, kind }: { date: string; kind?: ScheduleKind }): ReactNode {
   const schedule = useSchedule(date);
-  const items = schedule.data?.filter((item) => !kind || item.kind === kind) ?? [];
-  const { startedCount, listProps } = useTimeline(date, items);
+  const dayItems = schedule.data?.filter((item) => !kind || item.kind === kind) ?? [];
+  const { items, startedCount, listProps } = useTimeline(date, dayItems);
   const [openItemId, setOpenItemId] = useState<string>();
-  const openItem = items.find(({ id }) => id === openItemId);
+  const openItem = dayItems.find(({ id }) => id === openItemId);
   // The roster closes under a member's profile, and is back on return.
   const isFocused = useIsFocused();
   const isToday = useToday() === date;
@@ -40,7 +40,7 @@ function ScheduleList({ date, kind }: { date: string; kind?: ScheduleKind }): Re
         renderItem={({ item, index }) => (
           <>
             {index === 0 && startedCount === 0 && <NowLine side="above" />}
-            <ScheduleRow item={item} onPress={() => setOpenItemId(item.id)} />
+            <ScheduleRow item={item} onOpen={setOpenItemId} />
             {index + 1 === startedCount && <NowLine side="below" />}
           </>
         )}

@@ -13,6 +13,7 @@ import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { Touchable } from '../../components/Touchable';
 import { useNow, useToday } from '../../hooks/useClubClock';
+import { useClockStore } from '../../store/clock';
 import { colors, getTint, sizes, spacing } from '../../theme';
 import { formatTime } from '../../utils/clubTime';
 import { formatCount, joinDetails } from '../../utils/text';
@@ -25,18 +26,25 @@ import { useTourChanges } from './useTourChanges';
 
 const ACCENT_TINT = getTint('accent');
 
+function Countdown({ tour }: { tour: Tour }): ReactNode {
+  const { club } = useStaff();
+  const progress = describeProgress(tour, useNow(), club.timezone)?.text;
+  return (
+    <AppText variant="caption" weight="semibold" color="accentLight" numberOfLines={1}>
+      {tour.status === 'arrived' ? progress : joinDetails('Next tour', progress?.toLowerCase())}
+    </AppText>
+  );
+}
+
 function NextTour({ tour, onOpen }: { tour: Tour; onOpen: OpenTour }): ReactNode {
   const navigation = useNavigation();
   const { user, club } = useStaff();
-  const progress = describeProgress(tour, useNow(), club.timezone)?.text;
   const { changeStatus, isPending } = useTourChanges(tour);
   const time = formatTime(tour.startsAt, club.timezone);
   return (
     <View style={styles.tour}>
       <Touchable onPress={() => navigation.navigate('Tours')} style={styles.summary}>
-        <AppText variant="caption" weight="semibold" color="accentLight" numberOfLines={1}>
-          {tour.status === 'arrived' ? progress : joinDetails('Next tour', progress?.toLowerCase())}
-        </AppText>
+        <Countdown tour={tour} />
         <AppText variant="section" numberOfLines={1}>
           {tour.prospectName}
         </AppText>
@@ -68,9 +76,16 @@ function NextTour({ tour, onOpen }: { tour: Tour; onOpen: OpenTour }): ReactNode
   );
 }
 
-function FollowUpLine({ borderColor }: { borderColor: string }): ReactNode {
+type CountsQuery = ReturnType<typeof usePendingTourCounts>;
+
+function FollowUpLine({
+  counts,
+  borderColor,
+}: {
+  counts: CountsQuery;
+  borderColor: string;
+}): ReactNode {
   const navigation = useNavigation();
-  const counts = usePendingTourCounts(useToday());
   useScreenQuery(counts);
   if (!counts.data?.followUpCount) return null;
   const { followUpCount, overdueFollowUpCount } = counts.data;
@@ -91,10 +106,16 @@ function FollowUpLine({ borderColor }: { borderColor: string }): ReactNode {
   );
 }
 
-function TodaysTours({ tours, onOpen }: { tours: Tour[]; onOpen: OpenTour }): ReactNode {
+interface TodaysToursProps {
+  tours: Tour[];
+  counts: CountsQuery;
+  onOpen: OpenTour;
+}
+
+function TodaysTours({ tours, counts, onOpen }: TodaysToursProps): ReactNode {
   const navigation = useNavigation();
   const { user } = useStaff();
-  const tour = findNextTour(tours, user.id, useNow());
+  const tour = useClockStore(({ now }) => findNextTour(tours, user.id, now));
   const borderColor = tour ? ACCENT_TINT.borderColor : colors.border;
   return (
     <Card padded={false} style={{ borderColor }}>
@@ -116,18 +137,20 @@ function TodaysTours({ tours, onOpen }: { tours: Tour[]; onOpen: OpenTour }): Re
           onPress={() => navigation.navigate('Tours')}
         />
       )}
-      <FollowUpLine borderColor={borderColor} />
+      <FollowUpLine counts={counts} borderColor={borderColor} />
     </Card>
   );
 }
 
 export function NextTourCard(): ReactNode {
-  const query = useTours(useToday());
+  const today = useToday();
+  const query = useTours(today);
+  const counts = usePendingTourCounts(today);
   const { openTour, tourSheet } = useTourSheet();
   return (
     <>
       <QueryState compact query={query} subject="today’s tours">
-        {(tours) => <TodaysTours tours={tours} onOpen={openTour} />}
+        {(tours) => <TodaysTours tours={tours} counts={counts} onOpen={openTour} />}
       </QueryState>
       {tourSheet}
     </>

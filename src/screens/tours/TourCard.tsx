@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useStaff } from '../../api/staffContext';
@@ -44,7 +44,12 @@ interface TourCardProps {
   onOpen: OpenTour;
 }
 
-export function TourCard({ tour, showDate, offerArrivalNow, onOpen }: TourCardProps): ReactNode {
+export const TourCard = memo(function TourCard({
+  tour,
+  showDate,
+  offerArrivalNow,
+  onOpen,
+}: TourCardProps): ReactNode {
   const { club } = useStaff();
   const today = useToday();
   return (
@@ -85,7 +90,7 @@ export function TourCard({ tour, showDate, offerArrivalNow, onOpen }: TourCardPr
       <TourCardActions tour={tour} offerArrivalNow={offerArrivalNow} onOpen={onOpen} />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   summary: {

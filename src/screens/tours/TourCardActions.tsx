@@ -1,12 +1,11 @@
 import { type ComponentProps, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useStaff } from '../../api/staffContext';
 import type { Tour } from '../../api/tours';
 import { Button } from '../../components/Button';
-import { useNow } from '../../hooks/useClubClock';
+import { useToday } from '../../hooks/useClubClock';
+import { useClockStore } from '../../store/clock';
 import { spacing } from '../../theme';
-import { getClubDate } from '../../utils/clubTime';
 import { openContactLink } from '../common/openContactLink';
 import { countMinutesSince } from './labels';
 import type { OpenTour } from './sheet/TourSheet';
@@ -28,8 +27,10 @@ export function TourCardActions({
   offerArrivalNow,
   onOpen,
 }: TourCardActionsProps): ReactNode {
-  const { club } = useStaff();
-  const now = useNow();
+  const today = useToday();
+  const isDue = useClockStore(
+    ({ now }) => Math.abs(countMinutesSince(tour.startsAt, now)) <= ARRIVAL_WINDOW_MINUTES,
+  );
   const { changeStatus, arriveNow, isPending } = useTourChanges(tour);
   const { allowedStatuses, allowedActions, followUpDate, prospectPhone } = tour;
 
@@ -38,7 +39,6 @@ export function TourCardActions({
       return [{ label: 'Here now', icon: 'check', onPress: arriveNow }];
     }
     if (allowedStatuses.includes('no_show')) {
-      const isDue = Math.abs(countMinutesSince(tour.startsAt, now)) <= ARRIVAL_WINDOW_MINUTES;
       return [
         {
           label: 'Arrived',
@@ -54,7 +54,7 @@ export function TourCardActions({
       const onPress = (): void => onOpen(tour, 'outcome');
       return [{ label: 'Complete tour', icon: 'flag-checkered', onPress }];
     }
-    const isFollowUpDue = followUpDate && followUpDate <= getClubDate(now, club.timezone);
+    const isFollowUpDue = followUpDate && followUpDate <= today;
     if (isFollowUpDue && allowedActions.includes('set_outcome')) {
       const update: Action = {
         label: 'Update',

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 
 import { useStaff } from '../../api/staffContext';
 import { type Tour, usePendingTourCounts, useTours } from '../../api/tours';
@@ -61,10 +61,13 @@ export function ToursScreen({ navigation, route }: StackScreenProps<'Tours'>): R
 
   const unresolvedCount = counts.data?.unresolvedCount ?? 0;
   const startAdding = hasPermission('tours.manage') ? () => setIsAdding(true) : undefined;
-  const selectDate = (newDate: string): void => {
-    setDate(newDate);
-    if (filter === 'followUps') setFilter('all');
-  };
+  const selectDate = useCallback(
+    (newDate: string) => {
+      setDate(newDate);
+      setFilter((previous) => (previous === 'followUps' ? 'all' : previous));
+    },
+    [setDate],
+  );
   const showNewTour = (tour: Tour): void => {
     setIsAdding(false);
     setDate(getClubDate(tour.startsAt, club.timezone));

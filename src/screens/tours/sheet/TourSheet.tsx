@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 
 import { type Tour, useTourDetail } from '../../../api/tours';
 import { QuerySheet } from '../../common/QuerySheet';
@@ -50,8 +50,9 @@ function TourSteps({ row, firstStep, onClose }: Selection & { onClose: () => voi
 export function useTourSheet(): { openTour: OpenTour; tourSheet: ReactNode } {
   const [selection, setSelection] = useState<Selection | null>(null);
   const close = (): void => setSelection(null);
+  const openTour = useCallback<OpenTour>((row, firstStep) => setSelection({ row, firstStep }), []);
   return {
-    openTour: (row, firstStep) => setSelection({ row, firstStep }),
+    openTour,
     tourSheet: selection && (
       <QuerySheet label={`Tour of ${selection.row.prospectName}`} onClose={close}>
         <TourSteps {...selection} onClose={close} />
