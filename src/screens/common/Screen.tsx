@@ -52,5 +52,5 @@ export function Screen({ header, children }: ScreenProps): ReactNode {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
-  header: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+  header: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 });

@@ -12,7 +12,7 @@ export function useContentPadding(): ViewStyle {
   const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
   return {
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.sm,
+    paddingTop: spacing.xs,
     paddingBottom: spacing.xl + (hasTabBar ? 0 : insets.bottom),
   };
 }
