@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
 import { colors } from '../../src/theme';
@@ -11,7 +10,7 @@ import {
   signOut,
   typeInto,
 } from '../support/app';
-import { sendLiveUpdate } from '../support/device';
+import { readStoredText, sendLiveUpdate } from '../support/device';
 import { fakeApi, NETWORK_FAILURE, NO_RESPONSE, type RecordedRequest } from '../support/fakeApi';
 import { createUser } from '../support/fixtures';
 import {
@@ -114,8 +113,7 @@ describe('after a profile was opened', () => {
 
   test('nothing about the member is stored on the phone', async () => {
     await advanceTime(2000);
-    const storedItems = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
-    expect(JSON.stringify(storedItems)).not.toMatch(/jos[eé]|Card expired/i);
+    expect(await readStoredText()).not.toMatch(/jos[eé]|Card expired/i);
   });
 
   test('the next user of the phone sees no recently opened member', async () => {

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
+import type { StaffUser } from '../../src/api/types';
 import {
   advanceTime,
   flushUpdates,
@@ -9,9 +10,15 @@ import {
   signInAs,
   signOut,
 } from '../support/app';
-import { closeSocketFromServer, secureStorage, setNetwork } from '../support/device';
+import {
+  closeSocketFromServer,
+  readStoredText,
+  secureStorage,
+  setNetwork,
+} from '../support/device';
 import { createErrorReply, fakeApi, NETWORK_FAILURE } from '../support/fakeApi';
-import { createUser } from '../support/fixtures';
+import { createUser, NORTHGATE } from '../support/fixtures';
+import { createTour, setTours, TOURS_PATH } from '../tours/support';
 
 const SIGN_IN_TITLE = 'Sign in to Frontrack';
 const AFTER_EXPIRY = new Date('2027-01-13T04:25:00Z');
@@ -53,8 +60,7 @@ test('sign-out without a network leaves nothing of the user on the phone', async
   await setNetwork({ isConnected: false });
   await signOut();
   await advanceTime(2000);
-  const storedItems = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
-  expect(JSON.stringify(storedItems)).not.toMatch(/dana|riverside/i);
+  expect(await readStoredText()).not.toMatch(/dana|riverside/i);
   expect(await secureStorage.getItemAsync('frontrack.token')).toBeNull();
 });
 
@@ -92,4 +98,38 @@ test('a cold start without a network opens Home from the cache', async () => {
   await setNetwork({ isConnected: false });
   await restartApp();
   expect(screen.getByText('Good morning, Dana')).toBeOnTheScreen();
+});
+
+describe('cached tours', () => {
+  async function changeAccess(user: StaffUser) {
+    fakeApi.setReply('GET /me', user);
+    await closeSocketFromServer();
+    await flushUpdates();
+    await advanceTime(2000);
+  }
+
+  beforeEach(async () => {
+    setTours([createTour()]);
+    await changeAccess(createUser(['tours.view'], { role: 'manager' }));
+    expect(await readStoredText()).toContain('Priya Raman');
+    fakeApi.setReply(`GET ${TOURS_PATH}`, NETWORK_FAILURE);
+  });
+
+  test('are not shown to the next user, who goes offline', async () => {
+    await signOut();
+    await signInAs(createUser(['tours.view'], { id: 'luis', name: 'Luis Ortega' }));
+    await setNetwork({ isConnected: false });
+    expect(screen.getByText('Couldn’t load today’s tours')).toBeOnTheScreen();
+    await restartApp();
+    expect(screen.getByText('Couldn’t load today’s tours')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['permission', createUser([], { role: 'manager' })],
+    ['club', createUser(['tours.view'], { role: 'manager', clubs: [NORTHGATE] })],
+  ])('leave the screen and the phone with a lost %s', async (_name, user) => {
+    await changeAccess(user);
+    expect(screen.queryByText('Priya Raman')).toBeNull();
+    expect(await readStoredText()).not.toContain('Priya Raman');
+  });
 });

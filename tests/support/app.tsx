@@ -68,8 +68,8 @@ export function typeInto(label: string, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
 }
 
-/** Presses a day of the date strip, which draws its days only after a layout and a scroll. */
-export async function selectStripDay(name: string) {
+/** The date strip draws its days only after a layout and a scroll. */
+export async function layOutDateStrip() {
   const [list] = screen.getByTestId('date-strip').findAll((node) => node.type === 'RCTScrollView');
   const size = { width: 750, height: 74 };
   fireEvent(list, 'layout', { nativeEvent: { layout: size } });
@@ -81,6 +81,11 @@ export async function selectStripDay(name: string) {
       layoutMeasurement: size,
     },
   });
+  await flushUpdates();
+}
+
+export async function selectStripDay(name: string) {
+  await layOutDateStrip();
   await pressButton(name);
 }
 

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { act } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
@@ -9,6 +10,11 @@ export const secureStorage = {
   setItemAsync: async (key: string, value: string) => void secureItems.set(key, value),
   deleteItemAsync: async (key: string) => void secureItems.delete(key),
 };
+
+/** Returns everything in AsyncStorage as one string. */
+export async function readStoredText() {
+  return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+}
 
 interface NetworkState {
   isConnected: boolean;

@@ -1,6 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime, flushUpdates, pressButton, restartApp, typeInto } from '../support/app';
+import {
+  advanceTime,
+  flushUpdates,
+  layOutDateStrip,
+  pressButton,
+  restartApp,
+  typeInto,
+} from '../support/app';
 import { sendLiveUpdate, setNetwork } from '../support/device';
 import { fakeApi, NETWORK_FAILURE } from '../support/fakeApi';
 import { createUser, NOW } from '../support/fixtures';
@@ -48,6 +55,14 @@ test('the time label ticks from early to late', async () => {
   expect(screen.getByText('In 6 min')).toBeOnTheScreen();
   await advanceTime(8 * 60_000);
   expect(screen.getByText('2 min late')).toBeOnTheScreen();
+});
+
+test('the day follows the club’s midnight', async () => {
+  jest.setSystemTime(new Date('2027-01-12T23:59:55-06:00'));
+  await launchTours([]);
+  await advanceTime(10_000);
+  await layOutDateStrip();
+  expect(screen.getByRole('button', { name: 'Wednesday, January 13' })).toBeSelected();
 });
 
 test('a viewer gets no control that changes a tour', async () => {
