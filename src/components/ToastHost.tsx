@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
@@ -15,6 +16,8 @@ const ICONS: Record<ToastKind, { name: IconName; color: Tone }> = {
   error: { name: 'alert-circle', color: 'danger' },
   offline: { name: 'wifi-off', color: 'warning' },
 };
+
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 function ToastMessage({
   kind,
@@ -60,6 +63,7 @@ export function ToastHost(): ReactNode {
     <Toast
       type="message"
       config={config}
+      animationConfig={useReducedMotion() ? NO_ANIMATION : undefined}
       topOffset={insets.top + spacing.sm}
       bottomOffset={insets.bottom + sizes.tabBar + spacing.md}
     />
