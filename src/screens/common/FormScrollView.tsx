@@ -5,8 +5,8 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { spacing } from '../../theme';
 import { useContentPadding } from './scrolling';
 
-// Room below the focused field for a link and the submit button.
-const KEYBOARD_CLEARANCE = 140;
+// Room below the cursor for the field's error, a link and the submit button.
+const KEYBOARD_CLEARANCE = 160;
 
 interface FormScrollViewProps {
   contentStyle?: StyleProp<ViewStyle>;
