@@ -60,7 +60,7 @@ export function ListRow({
       {content}
     </Touchable>
   ) : (
-    <View accessible style={[styles.row, style]}>
+    <View accessible aria-label={touchableProps['aria-label']} style={[styles.row, style]}>
       {content}
     </View>
   );

@@ -95,6 +95,11 @@ describe('the door list', () => {
     expect(screen.queryByRole('button', { name: /Change mode/ })).toBeNull();
   });
 
+  test('names a door for screen readers without its status dot', async () => {
+    await launchAccessTab();
+    expect(screen.getByLabelText(/^Main entrance, Online, Locked/)).toBeOnTheScreen();
+  });
+
   test('replaces the feed with an empty state in a new club', async () => {
     fakeApi.setReply(DOORS_ROUTE, []);
     setEventPages([]);

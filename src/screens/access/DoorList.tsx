@@ -34,7 +34,7 @@ function DoorRow({ door, onChangeMode }: { door: Door; onChangeMode: () => void 
       title={door.name}
       detail={
         <>
-          <AppText aria-hidden variant="detail" color={door.online ? 'success' : 'tertiary'}>
+          <AppText variant="detail" color={door.online ? 'success' : 'tertiary'}>
             {'● '}
           </AppText>
           {connection}
@@ -47,7 +47,7 @@ function DoorRow({ door, onChangeMode }: { door: Door; onChangeMode: () => void 
           trailingIcon={door.canChangeMode ? 'chevron-down' : undefined}
         />
       }
-      aria-label={`${door.name}, ${connection}, ${mode.label}. Change mode`}
+      aria-label={`${door.name}, ${connection}, ${mode.label}${door.canChangeMode ? '. Change mode' : ''}`}
       onPress={door.canChangeMode ? onChangeMode : undefined}
     />
   );
