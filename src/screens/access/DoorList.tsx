@@ -5,13 +5,13 @@ import { useStaff } from '../../api/staffContext';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { RowGroup } from '../../components/Card';
+import { EmptySection } from '../../components/EmptySection';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { useToday } from '../../hooks/useClubClock';
 import { formatDate, formatTime, getClubDate } from '../../utils/clubTime';
 import { DOOR_MODES } from './doorModes';
 import { DoorModeSheet } from './DoorModeSheet';
-import { EmptySection } from '../../components/EmptySection';
 import { NO_DOORS } from './emptyContent';
 
 function describeConnection(door: Door, timezone: string, today: string): string {

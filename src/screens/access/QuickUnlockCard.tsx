@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import { type Door, useDoors } from '../../api/doors';
 import { RowGroup } from '../../components/Card';
+import { EmptySection } from '../../components/EmptySection';
 import { SectionHeader } from '../../components/SectionHeader';
 import { QueryState } from '../common/QueryState';
-import { EmptySection } from '../../components/EmptySection';
 import { NO_DOORS } from './emptyContent';
 import { QuickUnlockRow } from './QuickUnlockRow';
 

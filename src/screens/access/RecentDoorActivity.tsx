@@ -4,12 +4,12 @@ import { View } from 'react-native';
 
 import { useLatestEvents } from '../../api/accessEvents';
 import { RowGroup } from '../../components/Card';
+import { EmptySection } from '../../components/EmptySection';
 import { SectionHeader } from '../../components/SectionHeader';
 import { TextLink } from '../../components/TextLink';
 import { useToday } from '../../hooks/useClubClock';
 import { QueryState } from '../common/QueryState';
 import { AccessEventRow } from './AccessEventRow';
-import { EmptySection } from '../../components/EmptySection';
 import { NO_EVENTS } from './emptyContent';
 
 const EVENT_COUNT = 5;

@@ -5,9 +5,9 @@ import { useRefetchOnMemberChange } from '../../api/liveUpdates';
 import { type Attendee, type ScheduleItem, useRoster } from '../../api/schedule';
 import { useStaff } from '../../api/staffContext';
 import { AppText } from '../../components/AppText';
-import { Card, GroupedRow } from '../../components/Card';
+import { GroupedRow } from '../../components/Card';
+import { EmptySection } from '../../components/EmptySection';
 import { IconTile } from '../../components/IconTile';
-import { ListRow } from '../../components/ListRow';
 import { SheetHeader } from '../../components/SheetHeader';
 import { Skeleton } from '../../components/Skeleton';
 import { useToday } from '../../hooks/useClubClock';
@@ -32,13 +32,11 @@ function RosterIntroduction({ attendees: [firstAttendee] }: { attendees: Attende
   return firstAttendee ? (
     <CheckInHint reservation={firstAttendee} />
   ) : (
-    <Card padded={false}>
-      <ListRow
-        leading={<IconTile icon="account-group-outline" tone="neutral" />}
-        title="Nobody is booked yet"
-        detail="Your administrator adds attendees."
-      />
-    </Card>
+    <EmptySection
+      icon="account-group-outline"
+      title="Nobody is booked yet"
+      detail="Your administrator adds attendees."
+    />
   );
 }
 
