@@ -1,15 +1,45 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../theme';
-import { OptionRow } from './OptionRow';
+import { colors, spacing } from '../theme';
+import { Card } from './Card';
+import { Icon } from './Icon';
+import { ListRow } from './ListRow';
+
+interface OptionRowProps {
+  title: string;
+  detail?: string;
+  leading?: ReactNode;
+  selected: boolean;
+  onPress: () => void;
+}
+
+function OptionRow({ selected, ...rowProps }: OptionRowProps): ReactNode {
+  return (
+    <Card padded={false} style={selected && { borderColor: colors.accent }}>
+      <ListRow
+        role="radio"
+        aria-checked={selected}
+        trailing={
+          <Icon
+            name={selected ? 'radiobox-marked' : 'radiobox-blank'}
+            size={22}
+            color={selected ? 'accent' : 'tertiary'}
+          />
+        }
+        {...rowProps}
+      />
+    </Card>
+  );
+}
 
 interface OptionListProps<Value> {
   options: { value: Value; title: string; detail?: string; leading?: ReactNode }[];
-  value: Value;
+  value: Value | null;
   onSelect: (value: Value) => void;
 }
 
+/** Cards that act as radio buttons. */
 export function OptionList<Value extends string | null | undefined>({
   options,
   value: selectedValue,

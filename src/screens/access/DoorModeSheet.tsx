@@ -3,11 +3,11 @@ import { type ReactNode, useState } from 'react';
 import { type Door, type DoorMode, useChangeDoorMode } from '../../api/doors';
 import { ConfirmPrompt } from '../../components/ConfirmPrompt';
 import { IconTile } from '../../components/IconTile';
+import { OptionList } from '../../components/OptionList';
 import { SheetHeader } from '../../components/SheetHeader';
 import { showSuccessToast } from '../../components/toast';
 import { QuerySheet } from '../common/QuerySheet';
 import { DOOR_MODES } from './doorModes';
-import { OptionList } from '../../components/OptionList';
 
 const MODES: DoorMode[] = ['locked', 'unlocked', 'scheduled'];
 const MODE_OPTIONS = MODES.map((mode) => {

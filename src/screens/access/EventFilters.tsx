@@ -5,13 +5,13 @@ import type { Door } from '../../api/doors';
 import { Chip, ChipRow } from '../../components/Chip';
 import { IconTile } from '../../components/IconTile';
 import { MonthPicker } from '../../components/MonthPicker';
+import { OptionList } from '../../components/OptionList';
 import { Sheet } from '../../components/Sheet';
 import { SheetHeader } from '../../components/SheetHeader';
 import { useToday } from '../../hooks/useClubClock';
 import { addDays, formatDay } from '../../utils/clubTime';
 import { RESULTS } from './describeEvent';
 import { HistoryLimitNote } from './HistoryLimitNote';
-import { OptionList } from '../../components/OptionList';
 
 type FilterName = keyof AccessEventFilter;
 

@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { useStaff } from '../../../api/staffContext';
 import type { TourChange, TourOutcome } from '../../../api/tours';
@@ -7,10 +6,10 @@ import { Button } from '../../../components/Button';
 import type { IconName } from '../../../components/Icon';
 import { IconTile } from '../../../components/IconTile';
 import { isNoteTooLong, NoteField } from '../../../components/NoteField';
-import { OptionRow } from '../../../components/OptionRow';
+import { OptionList } from '../../../components/OptionList';
 import { showSuccessToast } from '../../../components/toast';
 import { useToday } from '../../../hooks/useClubClock';
-import { spacing, type Tone } from '../../../theme';
+import type { Tone } from '../../../theme';
 import { addDays, formatDayAndTime } from '../../../utils/clubTime';
 import { joinDetails } from '../../../utils/text';
 import { describeFollowUp, OUTCOME_LABELS } from '../labels';
@@ -20,10 +19,20 @@ import { StepHeader } from './StepHeader';
 import type { StepProps } from './steps';
 
 const DEFAULT_FOLLOW_UP_DAYS = 3;
-const OPTIONS: { value: TourOutcome; detail: string; icon: IconName; tone: Tone }[] = [
-  { value: 'joined', detail: 'Signed up', icon: 'party-popper', tone: 'success' },
-  { value: 'undecided', detail: 'Set a day to follow up', icon: 'clock-outline', tone: 'warning' },
-  { value: 'declined', detail: 'No follow-up', icon: 'close', tone: 'neutral' },
+
+function createOption(value: TourOutcome, detail: string, icon: IconName, tone: Tone) {
+  return {
+    value,
+    title: OUTCOME_LABELS[value],
+    detail,
+    leading: <IconTile icon={icon} tone={tone} />,
+  };
+}
+
+const OPTIONS = [
+  createOption('joined', 'Signed up', 'party-popper', 'success'),
+  createOption('undecided', 'Set a day to follow up', 'clock-outline', 'warning'),
+  createOption('declined', 'No follow-up', 'close', 'neutral'),
 ];
 
 /** Completes a tour, or changes the outcome or follow-up date of a completed one. */
@@ -71,18 +80,7 @@ export function OutcomeStep({ tour, onBack, onDone }: StepProps): ReactNode {
         hasDraft={Boolean(change.note)}
         onBack={onBack}
       />
-      <View role="radiogroup" aria-label="Outcome" style={styles.options}>
-        {OPTIONS.map(({ value, detail, icon, tone }) => (
-          <OptionRow
-            key={value}
-            title={OUTCOME_LABELS[value]}
-            detail={detail}
-            leading={<IconTile icon={icon} tone={tone} />}
-            selected={value === outcome}
-            onPress={() => setOutcome(value)}
-          />
-        ))}
-      </View>
+      <OptionList options={OPTIONS} value={outcome} onSelect={setOutcome} />
       {outcome === 'undecided' && (
         <FollowUpDatePicker date={followUpDate} today={today} onSelect={setFollowUpDate} />
       )}
@@ -96,5 +94,3 @@ export function OutcomeStep({ tour, onBack, onDone }: StepProps): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({ options: { gap: spacing.sm } });
