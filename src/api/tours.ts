@@ -28,8 +28,6 @@ export type TourTotals = Schemas['TourTotals'];
 export type TourRate = Schemas['TourRate'];
 export type ResultsPeriod = Schemas['ResultsPeriod'];
 
-export const MIN_SEARCH_LENGTH = 2;
-
 function getKey(clubId: string, ...parts: (string | number)[]): QueryKey {
   return ['tours', clubId, ...parts];
 }

@@ -1,10 +1,16 @@
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 
+import { countCharacters } from '../utils/text';
 import { IconButton } from './IconButton';
 import { TextField } from './TextField';
 
 const DEBOUNCE_DELAY_MS = 300;
+const MIN_QUERY_LENGTH = 2;
 const MAX_QUERY_LENGTH = 100;
+
+export function isSearchable(query: string): boolean {
+  return countCharacters(query) >= MIN_QUERY_LENGTH;
+}
 
 interface SearchFieldProps {
   label: string;

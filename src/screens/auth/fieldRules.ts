@@ -1,3 +1,4 @@
+import { countCharacters } from '../../utils/text';
 import type { FieldRule } from './useAccountForm';
 
 const MIN_PASSWORD_LENGTH = 10;
@@ -24,8 +25,7 @@ export const CURRENT_PASSWORD_RULE: FieldRule = {
 
 export const NEW_PASSWORD_RULE: FieldRule = {
   validate: (password) => {
-    // The server counts code points, not UTF-16 units.
-    const { length } = [...password];
+    const length = countCharacters(password);
     if (length < MIN_PASSWORD_LENGTH) return `Use at least ${MIN_PASSWORD_LENGTH} characters.`;
     return length > MAX_PASSWORD_LENGTH ? `Use at most ${MAX_PASSWORD_LENGTH} characters.` : null;
   },

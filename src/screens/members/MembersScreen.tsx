@@ -2,13 +2,10 @@ import { type ReactNode, useState } from 'react';
 
 import { useStaff } from '../../api/staffContext';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { SearchField } from '../../components/SearchField';
-import { countCharacters } from '../../utils/text';
+import { isSearchable, SearchField } from '../../components/SearchField';
 import { Screen } from '../common/Screen';
 import { MemberSearchResults } from './MemberSearchResults';
 import { RecentMembers } from './RecentMembers';
-
-const MIN_QUERY_LENGTH = 2;
 
 export function MembersScreen(): ReactNode {
   const { user, club } = useStaff();
@@ -29,11 +26,7 @@ export function MembersScreen(): ReactNode {
         </>
       }
     >
-      {countCharacters(query) >= MIN_QUERY_LENGTH ? (
-        <MemberSearchResults query={query} />
-      ) : (
-        <RecentMembers />
-      )}
+      {isSearchable(query) ? <MemberSearchResults query={query} /> : <RecentMembers />}
     </Screen>
   );
 }

@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from 'react';
 
 import { useStaff } from '../../api/staffContext';
-import { MIN_SEARCH_LENGTH, useTourSearch } from '../../api/tours';
+import { useTourSearch } from '../../api/tours';
 import { EmptyState } from '../../components/EmptyState';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { SearchField } from '../../components/SearchField';
+import { isSearchable, SearchField } from '../../components/SearchField';
 import { useTimezoneLabel } from '../../hooks/useClubClock';
 import type { StackScreenProps } from '../../navigation/routes';
 import { joinDetails } from '../../utils/text';
@@ -50,7 +50,7 @@ export function TourSearchScreen({ navigation }: StackScreenProps<'TourSearch'>)
         </>
       }
     >
-      {[...text].length >= MIN_SEARCH_LENGTH ? (
+      {isSearchable(text) ? (
         <SearchResults key={text} text={text} onOpen={openTour} />
       ) : (
         <EmptyState
