@@ -1,6 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { sendRequest } from './client';
+import { MEMBERS_KEY } from './members';
 import { replaceCachedRow } from './replaceCachedRow';
 import { useStaff } from './staffContext';
 import type { Schemas } from './types';
@@ -37,6 +38,6 @@ export function useBookingCheckIn(): Write<{ bookingId: string; isCheckedIn: boo
       );
       replaceCachedRow(queryKey, booking);
     },
-    invalidates: [queryKey, ['members']],
+    invalidates: [queryKey, MEMBERS_KEY],
   });
 }

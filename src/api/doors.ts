@@ -1,7 +1,7 @@
-import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { sendRequest } from './client';
-import { queryClient } from './queryClient';
+import { replaceCachedRow } from './replaceCachedRow';
 import { useStaff } from './staffContext';
 import type { Schemas } from './types';
 import { useWrite, type Write } from './useWrite';
@@ -13,15 +13,6 @@ export type UnlockCommand = Schemas['UnlockCommandResponse'];
 // One second more than the server's deadline for the controller.
 const UNLOCK_TIMEOUT_MS = 6000;
 
-function createDoorsQuery(clubId: string) {
-  return queryOptions({
-    queryKey: ['doors', clubId],
-    queryFn: ({ signal }) =>
-      sendRequest('get', '/clubs/{club_id}/doors', { path: { club_id: clubId }, signal }),
-    meta: { persist: true },
-  });
-}
-
 function getAffectedKeys({ clubId }: Door): string[][] {
   return [
     ['doors', clubId],
@@ -30,7 +21,13 @@ function getAffectedKeys({ clubId }: Door): string[][] {
 }
 
 export function useDoors(): UseQueryResult<Door[]> {
-  return useQuery(createDoorsQuery(useStaff().club.id));
+  const { club } = useStaff();
+  return useQuery({
+    queryKey: ['doors', club.id],
+    queryFn: ({ signal }) =>
+      sendRequest('get', '/clubs/{club_id}/doors', { path: { club_id: club.id }, signal }),
+    meta: { persist: true },
+  });
 }
 
 /** A command that failed or timed out is a successful response: check its `status`. */
@@ -54,9 +51,7 @@ export function useChangeDoorMode(door: Door): Write<DoorMode, void> {
         path: { door_id: door.id },
         body: { mode },
       });
-      queryClient.setQueryData(createDoorsQuery(door.clubId).queryKey, (doors) =>
-        doors?.map((cachedDoor) => (cachedDoor.id === door.id ? updatedDoor : cachedDoor)),
-      );
+      replaceCachedRow(['doors', door.clubId], updatedDoor);
     },
     invalidates: getAffectedKeys(door),
   });

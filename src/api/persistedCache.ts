@@ -1,6 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { InfiniteData } from '@tanstack/react-query';
 import {
   type PersistedClient,
   type PersistedQueryClientSaveOptions,
@@ -13,23 +12,12 @@ import { queryClient, SESSION_LIFETIME_MS } from './queryClient';
 
 const CACHE_KEY = 'frontrack.cache';
 
-function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
-  return typeof data === 'object' && data !== null && 'pageParams' in data;
-}
-
-function keepFirstPage(data: unknown): unknown {
-  return isInfiniteData(data)
-    ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
-    : data;
-}
-
 /** Stores each query as its last successful result, marked for a refetch on first use. */
 function serializeClient(client: PersistedClient): string {
   const queries = client.clientState.queries.map((query) => ({
     ...query,
     state: {
       ...query.state,
-      data: keepFirstPage(query.state.data),
       status: 'success',
       error: null,
       fetchFailureReason: null,

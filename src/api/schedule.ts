@@ -1,6 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { sendRequest } from './client';
+import { MEMBERS_KEY } from './members';
 import { replaceCachedRow } from './replaceCachedRow';
 import { useStaff } from './staffContext';
 import type { Schemas } from './types';
@@ -51,6 +52,6 @@ export function useAttendeeCheckIn(attendeeId: string): Write<boolean, void> {
       );
       replaceCachedRow(queryKey, attendee);
     },
-    invalidates: [queryKey, ['members']],
+    invalidates: [queryKey, MEMBERS_KEY],
   });
 }
