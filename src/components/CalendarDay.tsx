@@ -23,7 +23,7 @@ export function CalendarDay({
   date: day,
   showWeekday,
 }: {
-  date?: DateData;
+  date?: Pick<DateData, 'dateString' | 'day'>;
   showWeekday?: boolean;
 }): ReactNode {
   const selection = use(DateSelectionContext);

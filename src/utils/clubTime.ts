@@ -6,6 +6,7 @@ import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 import { addDays as addCalendarDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
+import { getISODay } from 'date-fns/getISODay';
 import { isSameISOWeek } from 'date-fns/isSameISOWeek';
 
 export type Instant = string | number;
@@ -80,6 +81,12 @@ export function countDaysBetween(startDate: string, endDate: string): number {
 /** Weeks start on Monday. */
 export function isInSameWeek(date: string, otherDate: string): boolean {
   return isSameISOWeek(parseDate(date), parseDate(otherDate));
+}
+
+/** Returns the dates of `date`'s week, from Monday to Sunday. */
+export function getWeekDates(date: string): string[] {
+  const mondayOffset = 1 - getISODay(parseDate(date));
+  return Array.from({ length: 7 }, (_, index) => addDays(date, mondayOffset + index));
 }
 
 /** Formats `date` with a date-fns pattern, such as "EEEE, MMMM d". */

@@ -6,6 +6,7 @@ import {
   formatTime,
   formatTimeRange,
   getClubDate,
+  getWeekDates,
 } from '../../src/utils/clubTime';
 
 test("today is the club's date", () => {
@@ -47,4 +48,9 @@ test('a range names its period once when both ends share it', () => {
 
 test('a fetch time from another day has its date', () => {
   expect(formatFetchTime('2027-01-11T21:05Z', 'UTC', '2027-01-12')).toBe('Jan 11, 21:05');
+});
+
+test.each(['2026-12-28', '2027-01-03'])('the week of %s runs from Monday to Sunday', (date) => {
+  const dates = getWeekDates(date);
+  expect([dates.length, dates[0], dates.at(-1)]).toEqual([7, '2026-12-28', '2027-01-03']);
 });
