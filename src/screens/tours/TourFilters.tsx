@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useStaff } from '../../api/staffContext';
 import type { Tour } from '../../api/tours';
 import { Chip, ChipRow } from '../../components/Chip';
+import { type ScreenQuery, useScreenQuery } from '../common/screenQueries';
 import { filterTours, type TourFilter } from './selection';
 
 const FILTERS: { value: TourFilter; label: string }[] = [
@@ -15,7 +16,7 @@ const FILTERS: { value: TourFilter; label: string }[] = [
 interface TourFiltersProps {
   filter: TourFilter;
   tours: Tour[] | undefined;
-  followUpCount: number | undefined;
+  pendingCounts: ScreenQuery<{ followUpCount: number }>;
   onChange: (filter: TourFilter) => void;
   /** Given while another date is selected. */
   onShowToday?: () => void;
@@ -24,18 +25,19 @@ interface TourFiltersProps {
 export function TourFilters({
   filter,
   tours,
-  followUpCount,
+  pendingCounts,
   onChange,
   onShowToday,
 }: TourFiltersProps): ReactNode {
   const { user } = useStaff();
+  useScreenQuery(pendingCounts);
   return (
     <ChipRow scrollToEnd={filter === 'followUps'}>
       {onShowToday && <Chip icon="calendar-today" label="Today" onPress={onShowToday} />}
       {FILTERS.map(({ value, label }) => {
         const count =
           value === 'followUps'
-            ? followUpCount
+            ? pendingCounts.data?.followUpCount
             : tours && filterTours(tours, value, user.id).length;
         return (
           <Chip

@@ -12,7 +12,6 @@ import type { StackScreenProps } from '../../navigation/routes';
 import { formatDay, getClubDate } from '../../utils/clubTime';
 import { joinDetails } from '../../utils/text';
 import { Screen } from '../common/Screen';
-import { type ScreenQuery, useScreenQuery } from '../common/screenQueries';
 import { NewTourSheet } from './form/NewTourSheet';
 import { PendingTourList } from './PendingTourList';
 import { type DayFilter, filterTours, type TourFilter } from './selection';
@@ -38,12 +37,6 @@ function EmptyDay({ filter, onAdd }: { filter: DayFilter; onAdd?: () => void }):
       {canAdd && <Button compact icon="plus" label="Add a tour" onPress={onAdd} />}
     </EmptyState>
   );
-}
-
-/** Makes pull to refresh reload a query that is shown outside the list. */
-function RefreshedQuery({ query }: { query: ScreenQuery }): ReactNode {
-  useScreenQuery(query);
-  return null;
 }
 
 export function ToursScreen({ navigation, route }: StackScreenProps<'Tours'>): ReactNode {
@@ -104,7 +97,7 @@ export function ToursScreen({ navigation, route }: StackScreenProps<'Tours'>): R
       <TourFilters
         filter={filter}
         tours={tours.data}
-        followUpCount={counts.data?.followUpCount}
+        pendingCounts={counts}
         onChange={setFilter}
         onShowToday={date === today ? undefined : () => selectDate(today)}
       />
@@ -120,7 +113,6 @@ export function ToursScreen({ navigation, route }: StackScreenProps<'Tours'>): R
 
   return (
     <Screen header={header}>
-      <RefreshedQuery query={counts} />
       {filter === 'followUps' ? (
         <PendingTourList list="follow-ups" onOpen={openTour} />
       ) : (
