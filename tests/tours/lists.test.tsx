@@ -84,6 +84,18 @@ test('a colleague’s new tour appears only after the finger has left the list',
   expect(screen.getByText('Chloe Dubois')).toBeOnTheScreen();
 });
 
+test('rows stay in place during a scroll, which cancels the touch', async () => {
+  await launchTours();
+  for (const eventName of ['touchStart', 'touchCancel', 'scrollBeginDrag']) {
+    fireEvent(screen.getByText('Priya Raman'), eventName);
+  }
+  setTours([UNASSIGNED_TOUR, createTour()]);
+  await sendLiveUpdate('tours');
+  await advanceTime(2000);
+  await flushUpdates();
+  expect(screen.queryByText('Chloe Dubois')).toBeNull();
+});
+
 test('the day is shown from the cache after a restart without a server', async () => {
   await launchTours();
   fakeApi.setReply(`GET ${TOURS_PATH}`, NETWORK_FAILURE);

@@ -1,6 +1,8 @@
 import { type RefObject, useRef, useState } from 'react';
 import type { FlatList, LayoutChangeEvent, ScrollViewProps } from 'react-native';
 
+import { useListTouch } from '../common/useListTouch';
+
 // The height of the feed's heading, its filters and its first row.
 const NEWEST_EVENT_EXTENT = 190;
 
@@ -18,27 +20,16 @@ export function useFeedPosition<Item>(): FeedPosition<Item> {
   const list = useRef<FlatList<Item>>(null);
   const feedOffset = useRef(0);
   const [isScrolledAway, setIsScrolledAway] = useState(false);
-  const [isPressing, setIsPressing] = useState(false);
-  // A native scroll cancels the touch while the finger is still down.
-  const [isDragging, setIsDragging] = useState(false);
-
-  const endTouch = (): void => {
-    setIsPressing(false);
-    setIsDragging(false);
-  };
+  const { isTouching, touchProps, endTouch } = useListTouch();
 
   return {
-    isInUse: isScrolledAway || isPressing || isDragging,
+    isInUse: isScrolledAway || isTouching,
     listProps: {
       ref: list,
       scrollEventThrottle: 50,
       onScroll: ({ nativeEvent }) =>
         setIsScrolledAway(nativeEvent.contentOffset.y > feedOffset.current + NEWEST_EVENT_EXTENT),
-      onTouchStart: () => setIsPressing(true),
-      onTouchEnd: endTouch,
-      onTouchCancel: () => setIsPressing(false),
-      onScrollBeginDrag: () => setIsDragging(true),
-      onScrollEndDrag: endTouch,
+      ...touchProps,
     },
     measureFeedOffset: ({ nativeEvent }) => {
       feedOffset.current = nativeEvent.layout.height;

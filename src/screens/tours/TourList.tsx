@@ -45,31 +45,29 @@ export function TourList({
   const tours = filter(query.data ?? []);
   const { heldValue, touchProps } = useTouchHold({ tours, header });
   return (
-    <View style={styles.container} {...touchProps}>
-      <QueryList
-        query={query}
-        subject={subject}
-        getItems={() => (heldValue ? keepPositions(heldValue.tours, tours) : tours)}
-        keyExtractor={(tour) => tour.id}
-        ListHeaderComponent={heldValue ? heldValue.header : header}
-        renderItem={({ item }) => (
-          <View style={!tours.includes(item) && styles.removed}>
-            <TourCard
-              tour={item}
-              showDate={showDates}
-              offerArrivalNow={offerArrivalNow}
-              onOpen={onOpen}
-            />
-          </View>
-        )}
-        empty={empty}
-      />
-    </View>
+    <QueryList
+      {...touchProps}
+      query={query}
+      subject={subject}
+      getItems={() => (heldValue ? keepPositions(heldValue.tours, tours) : tours)}
+      keyExtractor={(tour) => tour.id}
+      ListHeaderComponent={heldValue ? heldValue.header : header}
+      renderItem={({ item }) => (
+        <View style={!tours.includes(item) && styles.removed}>
+          <TourCard
+            tour={item}
+            showDate={showDates}
+            offerArrivalNow={offerArrivalNow}
+            onOpen={onOpen}
+          />
+        </View>
+      )}
+      empty={empty}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1 },
   // A held row that has left the list shows an outdated state, so it takes no tap.
   removed: { opacity: 0.4, pointerEvents: 'none' },
 });

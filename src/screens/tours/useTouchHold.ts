@@ -1,5 +1,7 @@
 import { useEffect, useState } from 'react';
-import type { ViewProps } from 'react-native';
+import type { ScrollViewProps } from 'react-native';
+
+import { useListTouch } from '../common/useListTouch';
 
 // Long enough to cover the second tap of a double tap.
 const RELEASE_DELAY_MS = 1000;
@@ -7,13 +9,14 @@ const RELEASE_DELAY_MS = 1000;
 interface TouchHold<Value> {
   /** `value` as it was when the touch began, or null when there is no touch. */
   heldValue: Value | null;
-  touchProps: Pick<ViewProps, 'onTouchStart' | 'onTouchEnd' | 'onTouchCancel'>;
+  touchProps: ScrollViewProps;
 }
 
-/** Keeps a snapshot of `value` while a finger is on the view, and for a moment afterwards. */
-export function useTouchHold<Value>(value: Value): TouchHold<Value> {
+/** Keeps a snapshot of `value` while a finger is on the list, and for a moment afterwards. */
+export function useTouchHold<Value extends object>(value: Value): TouchHold<Value> {
   const [heldValue, setHeldValue] = useState<Value | null>(null);
-  const [isTouching, setIsTouching] = useState(false);
+  const { isTouching, touchProps } = useListTouch();
+  if (isTouching && heldValue === null) setHeldValue(value);
 
   useEffect(() => {
     if (isTouching || heldValue === null) return undefined;
@@ -21,13 +24,5 @@ export function useTouchHold<Value>(value: Value): TouchHold<Value> {
     return () => clearTimeout(timer);
   }, [isTouching, heldValue]);
 
-  const startHold = (): void => {
-    setHeldValue(heldValue ?? value);
-    setIsTouching(true);
-  };
-  const endHold = (): void => setIsTouching(false);
-  return {
-    heldValue,
-    touchProps: { onTouchStart: startHold, onTouchEnd: endHold, onTouchCancel: endHold },
-  };
+  return { heldValue, touchProps };
 }
