@@ -114,11 +114,16 @@ describe('dates', () => {
     expect(dates).toEqual(['2027-01-11', '2027-01-15']);
   });
 
-  test('the month picker chooses a date, and Today returns', async () => {
+  test('the month picker chooses a date', async () => {
     await openSchedule();
     await pressButton('Choose a date');
     await pressButton('Thursday, January 28');
     expect(getLastRequestedDate(SCHEDULE_ROUTE)).toBe('2027-01-28');
+  });
+
+  test('Today returns from another date', async () => {
+    await openSchedule();
+    await selectStripDay('Friday, January 15');
     await pressButton('Today');
     expect(screen.getByText(/^Tuesday, January 12/)).toBeOnTheScreen();
   });

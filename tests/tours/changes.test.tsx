@@ -34,13 +34,18 @@ const OWN_NO_SHOW = createTour({
 });
 
 describe('status', () => {
-  test('No-show takes one tap, and its toast undoes that change', async () => {
+  test('No-show takes one tap', async () => {
+    await launchTours();
+    await pressButton('No-show, Priya Raman');
+    expect(getBodies(PATCH_ROUTE)).toEqual([{ status: 'no_show', expectedStatus: 'scheduled' }]);
+  });
+
+  test('the toast undoes the change that it reports', async () => {
     setWriteReply(PATCH_ROUTE, OWN_NO_SHOW);
     setWriteReply(UNDO_ROUTE, createTour());
     await launchTours();
     await pressButton('No-show, Priya Raman');
     await pressButton('Undo');
-    expect(getBodies(PATCH_ROUTE)).toEqual([{ status: 'no_show', expectedStatus: 'scheduled' }]);
     expect(getBodies(UNDO_ROUTE)).toEqual([{ eventId: 'event' }]);
   });
 
