@@ -635,11 +635,19 @@ select {
   text-overflow: ellipsis;
   appearance: none;
 }
+.public-page .field input {
+  min-height: 52px;
+  border-radius: 16px;
+}
+:is(input:not([type='checkbox'], [type='radio']), select, textarea):focus-visible {
+  outline-offset: -1px;
+}
 .card :is(input, select, textarea) {
   background-color: var(--background);
 }
 :is(input, select, textarea)[aria-invalid='true'] {
   border-color: var(--danger);
+  outline-color: var(--danger);
 }
 ::placeholder {
   color: var(--text-tertiary);
@@ -733,6 +741,9 @@ select {
   .toolbar .field {
     flex-basis: 136px;
   }
+  .toolbar .field:has([type='search']) {
+    flex-basis: 240px;
+  }
   .toolbar .field:has([type='date']) {
     flex-basis: 170px;
   }
@@ -745,6 +756,9 @@ select {
   }
   .chips a {
     padding: 0 12px;
+  }
+  .back-link {
+    margin-top: -12px;
   }
   .back-link,
   .chips a {
