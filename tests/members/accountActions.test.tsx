@@ -22,6 +22,12 @@ test('an action that the server does not allow is not listed', () => {
   expect(screen.queryByText('Unfreeze membership')).toBeNull();
 });
 
+test('an empty form leads back to the list of actions', async () => {
+  await pressButton(/Freeze membership/);
+  await pressButton('Back to account actions');
+  expect(screen.getByText('Waive a fee')).toBeOnTheScreen();
+});
+
 test('a reason needs 5 characters after trimming', async () => {
   await startAction(/Freeze membership/, ' four ');
   await pressButton('Review freeze');

@@ -5,6 +5,7 @@ import type { MemberNote } from '../../../api/memberNotes';
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { IconButton } from '../../../components/IconButton';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { sizes, spacing } from '../../../theme';
 import { joinDetails } from '../../../utils/text';
 import { useClubTime } from '../useClubTime';
@@ -19,17 +20,15 @@ interface NoteRowProps {
 
 export function NoteRow({ note, clubId, onOpenOptions }: NoteRowProps): ReactNode {
   const { formatInstant } = useClubTime(clubId);
-  const byline = joinDetails(
-    note.authorName,
-    formatInstant(note.createdAt),
-    note.editedAt && 'Edited',
-  );
+  const isNarrow = useIsNarrow();
+  const timestamp = joinDetails(formatInstant(note.createdAt), note.editedAt && 'Edited');
+  const byline = joinDetails(note.authorName, timestamp);
   return (
     <View style={styles.row}>
       <View style={styles.header}>
         <Badge {...NOTE_CATEGORIES[note.category]} />
         <AppText variant="caption" color="tertiary" style={styles.byline}>
-          {byline}
+          {isNarrow ? `${note.authorName}\n${timestamp}` : byline}
         </AppText>
         {(note.canEdit || note.canDelete) && (
           <View style={styles.options}>
