@@ -55,7 +55,7 @@ export async function signOut(): Promise<void> {
 export async function endSession(signOutReason: SignOutReason | null): Promise<void> {
   useSessionStore.setState({ session: null, activeClubId: null, signOutReason });
   hideToast();
-  await Promise.all([clearCache(), deleteSession(secureStorage)]);
+  await Promise.allSettled([clearCache(), deleteSession(secureStorage)]);
 }
 
 export function selectClub(clubId: string): void {

@@ -11,12 +11,12 @@ const CLUB_KEY = 'frontrack.activeClubId';
 export async function loadSession(
   secureStorage: SecureStorage,
 ): Promise<{ session: Session | null; activeClubId: string | null }> {
-  const [token, expiresAt, activeClubId] = await Promise.all([
-    // Android's keystore throws when its key was invalidated.
-    secureStorage.getItemAsync(TOKEN_KEY).catch(() => null),
+  // Unreadable storage, such as a keystore whose key was invalidated, holds no session.
+  const [token, expiresAt, activeClubId = null] = await Promise.all([
+    secureStorage.getItemAsync(TOKEN_KEY),
     AsyncStorage.getItem(EXPIRY_KEY),
     AsyncStorage.getItem(CLUB_KEY),
-  ]);
+  ]).catch(() => []);
   return { session: token && expiresAt ? { token, expiresAt } : null, activeClubId };
 }
 

@@ -93,6 +93,12 @@ test('secure storage that throws leads to Sign-in', async () => {
   expect(screen.getByText(SIGN_IN_TITLE)).toBeOnTheScreen();
 });
 
+test('AsyncStorage that throws leads to Sign-in', async () => {
+  jest.mocked(AsyncStorage.getItem).mockRejectedValueOnce(new Error('Database is locked'));
+  await restartApp();
+  expect(screen.getByText(SIGN_IN_TITLE)).toBeOnTheScreen();
+});
+
 test('a cold start without a network opens Home from the cache', async () => {
   fakeApi.setReply('GET /me', NETWORK_FAILURE);
   await setNetwork({ isConnected: false });
