@@ -9,6 +9,7 @@ from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from sqlalchemy import exc
 from starlette.exceptions import HTTPException
+from starlette.requests import ClientDisconnect
 
 from frontrack.core.errors import ApiError, ErrorCode, ErrorResponse, InvalidInputError
 
@@ -51,6 +52,8 @@ def classify_exception(error: Exception) -> Failure:
                 for detail in error.errors()
             }
         )
+    if isinstance(error, ClientDisconnect):
+        error = HTTPException(400, "The client disconnected before it sent the whole body")
     if isinstance(error, ApiError):
         body = ErrorResponse(
             code=error.code, message=error.message, field_errors=error.field_errors
@@ -77,6 +80,7 @@ def install_error_handlers(app: FastAPI, render: Callable[[Request, Failure], Re
 
     for error_type in (
         ApiError,
+        ClientDisconnect,
         HTTPException,
         RequestValidationError,
         *DATABASE_CONNECTION_ERRORS,

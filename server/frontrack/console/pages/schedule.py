@@ -9,7 +9,6 @@ from frontrack.clubs.local_time import convert_to_local, get_local_date, get_tod
 from frontrack.clubs.models import Club
 from frontrack.clubs.service import list_clubs
 from frontrack.console.forms import Form, parse_form
-from frontrack.console.pages import schedule_roster
 from frontrack.console.pages.calendar_pages import (
     SUGGESTION_RANGE,
     PathClub,
@@ -143,6 +142,3 @@ async def remove_items(
         raise InvalidInputError(form.errors)
     items = await editing.remove_items(session, admin.user, club, item_id, values.scope)
     return redirect_to_week(request, club, items, "removed")
-
-
-router.include_router(schedule_roster.router)

@@ -21,7 +21,7 @@ from frontrack.schedule import attendees
 from frontrack.schedule.attendees import DuplicateAttendeeError, ItemFullError
 from frontrack.schedule.queries import count_later_occurrences, get_item
 
-router = APIRouter(prefix="/{club_id}/items/{item_id}")
+router = APIRouter(prefix="/schedule/{club_id}/items/{item_id}")
 
 
 def redirect_to_roster(request: Request, club: Club, item_id: UUID, notice: str) -> Response:

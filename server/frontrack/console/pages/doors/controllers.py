@@ -22,7 +22,7 @@ from frontrack.doors.administration.forms import ControllerDetails, NewControlle
 from frontrack.doors.drivers.interface import ControllerError
 from frontrack.doors.models import AuthScheme, Controller, DoorFailureReason
 
-router = APIRouter(prefix="/controllers")
+router = APIRouter(prefix="/doors/controllers")
 
 PASSWORD_REQUIRED_MESSAGE = (
     "Enter the password again when you change the address, authentication or certificate."

@@ -16,7 +16,7 @@ from frontrack.doors.poller import is_poller_running
 from frontrack.doors.service import get_door, list_doors
 from frontrack.staff.permissions import Role
 
-router = APIRouter()
+router = APIRouter(prefix="/doors")
 
 
 def render_door_form(request: Request, form: Form, door: Door) -> Response:

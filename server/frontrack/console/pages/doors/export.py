@@ -17,7 +17,7 @@ from frontrack.doors.administration.export import (
 )
 from frontrack.doors.administration.forms import EventExportRequest
 
-router = APIRouter(prefix="/export")
+router = APIRouter(prefix="/doors/export")
 
 TOO_MANY_EVENTS_MESSAGE = (
     f"These dates have more than {MAX_EXPORTED_EVENTS:,} events. Choose fewer days or one door."

@@ -23,7 +23,7 @@ from frontrack.doors.drivers.interface import ControllerDoor, ControllerError
 from frontrack.doors.models import Controller, DoorMode
 from frontrack.staff.permissions import Role
 
-router = APIRouter(prefix="/controllers/{controller_id}/doors")
+router = APIRouter(prefix="/doors/controllers/{controller_id}/doors")
 
 
 async def load_controller(session: AsyncSession, controller_id: UUID) -> Controller:

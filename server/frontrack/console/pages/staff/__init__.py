@@ -5,4 +5,4 @@ from frontrack.console.pages.staff import account, directory, onboarding
 router = APIRouter()
 # /staff/invite must precede /staff/{staff_id}.
 for page_router in (directory.router, onboarding.router, account.router):
-    router.include_router(page_router, prefix="/staff")
+    router.include_router(page_router)

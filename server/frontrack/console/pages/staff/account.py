@@ -21,7 +21,7 @@ from frontrack.staff_administration.errors import EmailTakenError, LastAdminErro
 from frontrack.staff_administration.schemas import AccountUpdate
 from frontrack.staff_administration.status import get_status
 
-router = APIRouter()
+router = APIRouter(prefix="/staff")
 
 HISTORY_LENGTH = 5
 LAST_ADMIN_MESSAGE = "This is the last active administrator. Make someone else one first."

@@ -17,7 +17,7 @@ from frontrack.staff_administration.directory import (
 )
 from frontrack.staff_administration.status import get_status
 
-router = APIRouter()
+router = APIRouter(prefix="/staff")
 
 
 def format_age(instant: datetime) -> str:

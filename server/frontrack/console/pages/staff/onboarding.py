@@ -16,7 +16,7 @@ from frontrack.staff_administration.directory import get_account
 from frontrack.staff_administration.errors import EmailTakenError
 from frontrack.staff_administration.schemas import Approval, Invitation
 
-router = APIRouter()
+router = APIRouter(prefix="/staff")
 
 
 @router.get("/invite")
