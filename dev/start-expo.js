@@ -1,10 +1,9 @@
 // Starts Expo with the address at which a phone on this network reaches the dev server.
-import { spawnSync } from 'node:child_process';
+const { spawnSync } = require('node:child_process');
 
-import { lanNetwork } from 'lan-network';
+const { lanNetworkSync } = require('lan-network');
 
-const { address } = await lanNetwork();
-const apiUrl = `http://${address}:${process.env.PORT ?? 8000}`;
+const apiUrl = `http://${lanNetworkSync().address}:${process.env.PORT ?? 8000}`;
 
 const { status } = spawnSync('expo', ['start'], {
   stdio: 'inherit',
