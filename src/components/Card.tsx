@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     overflow: 'hidden',
   },
-  padded: { padding: spacing.lg - 2 },
+  padded: { padding: spacing.cardPadding },
   divider: { height: 1, backgroundColor: colors.border },
   joinedAbove: { borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
   joinedBelow: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },

@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
     minHeight: 36,
-    paddingHorizontal: spacing.lg - 2,
+    paddingHorizontal: spacing.cardPadding,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radius.full,

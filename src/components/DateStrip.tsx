@@ -102,5 +102,5 @@ const styles = StyleSheet.create({
   },
   staticWeek: { position: 'absolute', top: 7, left: 0, right: 0, flexDirection: 'row' },
   staticDay: { flex: 1, alignItems: 'center' },
-  week: { paddingLeft: spacing.lg - 2, paddingRight: spacing.lg - 2 },
+  week: { paddingLeft: spacing.cardPadding, paddingRight: spacing.cardPadding },
 });

@@ -39,9 +39,9 @@ const styles = StyleSheet.create({
   notice: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md - 2,
-    paddingHorizontal: spacing.lg - 2,
-    paddingVertical: spacing.md - 2,
+    gap: spacing.rowPadding,
+    paddingHorizontal: spacing.cardPadding,
+    paddingVertical: spacing.rowPadding,
     borderWidth: 1,
     borderRadius: radius.tile + 2,
   },

@@ -209,7 +209,7 @@ const styles = StyleSheet.create({
   handle: {
     alignSelf: 'center',
     paddingHorizontal: spacing.xxl,
-    paddingTop: spacing.md - 2,
+    paddingTop: spacing.rowPadding,
     paddingBottom: spacing.lg,
   },
   handleBar: {

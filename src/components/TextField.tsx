@@ -100,8 +100,8 @@ const styles = StyleSheet.create({
   box: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md - 2,
-    paddingLeft: spacing.lg - 2,
+    gap: spacing.rowPadding,
+    paddingLeft: spacing.cardPadding,
     paddingRight: spacing.xs,
     borderWidth: 1,
     borderColor: colors.border,

@@ -77,11 +77,11 @@ const styles = StyleSheet.create({
     alignSelf: 'stretch',
     gap: spacing.md,
     marginHorizontal: spacing.lg,
-    paddingHorizontal: spacing.lg - 2,
+    paddingHorizontal: spacing.cardPadding,
     borderRadius: radius.control,
     backgroundColor: colors.overlay,
     boxShadow: '0 8px 24px rgba(0, 0, 0, 0.5)',
   },
-  text: { flex: 1, paddingVertical: spacing.lg - 2 },
+  text: { flex: 1, paddingVertical: spacing.cardPadding },
   action: { marginRight: -spacing.sm },
 });

@@ -30,7 +30,16 @@ export function getTint(tone: Tone): { backgroundColor: string; borderColor: str
   return { backgroundColor: `${colors[tone]}21`, borderColor: `${colors[tone]}42` };
 }
 
-export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export const spacing = {
+  xs: 4,
+  sm: 8,
+  md: 12,
+  lg: 16,
+  xl: 24,
+  xxl: 32,
+  cardPadding: 14,
+  rowPadding: 10,
+} as const;
 export const radius = { tile: 12, control: 16, card: 20, sheet: 28, full: 999 } as const;
 export const sizes = { control: 52, touchTarget: 44, tabBar: 56 } as const;
 

@@ -41,7 +41,7 @@ export function ClubList({ clubs, activeClubId, onSelect }: ClubListProps): Reac
                 isActive ? <Icon name="check-circle" size={22} color="accent" /> : undefined
               }
               onPress={() => onSelect(id)}
-              style={{ paddingVertical: spacing.lg - 2 }}
+              style={{ paddingVertical: spacing.cardPadding }}
             />
           </Card>
         );

@@ -70,7 +70,7 @@ export function CountCard<Row>({
 
 const styles = StyleSheet.create({
   target: { flex: 1 },
-  card: { gap: 2, paddingRight: spacing.md - 2, paddingVertical: spacing.md },
+  card: { gap: 2, paddingRight: spacing.rowPadding, paddingVertical: spacing.md },
   top: {
     flexDirection: 'row',
     alignItems: 'center',

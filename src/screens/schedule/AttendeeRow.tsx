@@ -76,7 +76,7 @@ export function AttendeeRow({ attendee }: { attendee: Attendee }): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.xs },
   member: { flex: 1, paddingRight: spacing.sm },
-  button: { marginRight: spacing.md - 2 },
+  button: { marginRight: spacing.rowPadding },
   checkMark: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

@@ -158,14 +158,14 @@ export function NextTourCard(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  tour: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.lg - 2 },
-  summary: { flex: 1, gap: 2, padding: spacing.lg - 2 },
+  tour: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.cardPadding },
+  summary: { flex: 1, gap: 2, padding: spacing.cardPadding },
   followUps: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.lg - 2,
+    paddingHorizontal: spacing.cardPadding,
     borderTopWidth: 1,
   },
   followUpText: { flex: 1 },

@@ -97,7 +97,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingHorizontal: spacing.lg - 2,
+    paddingHorizontal: spacing.cardPadding,
     paddingVertical: spacing.md,
   },
   text: { flex: 1 },

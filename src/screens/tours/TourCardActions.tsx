@@ -101,8 +101,8 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     gap: spacing.md,
-    paddingHorizontal: spacing.lg - 2,
-    paddingBottom: spacing.lg - 2,
+    paddingHorizontal: spacing.cardPadding,
+    paddingBottom: spacing.cardPadding,
   },
   button: { flex: 1 },
   wideButton: { flex: 1.7 },

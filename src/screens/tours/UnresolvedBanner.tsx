@@ -32,7 +32,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     minHeight: sizes.touchTarget,
     marginBottom: spacing.sm,
-    paddingHorizontal: spacing.lg - 2,
+    paddingHorizontal: spacing.cardPadding,
     borderWidth: 1,
     borderRadius: radius.control,
   },

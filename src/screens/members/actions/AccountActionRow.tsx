@@ -51,7 +51,7 @@ export function AccountActionRow({ action, member }: AccountActionRowProps): Rea
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md, padding: spacing.lg - 2 },
+  row: { flexDirection: 'row', gap: spacing.md, padding: spacing.cardPadding },
   text: { flex: 1, gap: 2 },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flex: 1 },

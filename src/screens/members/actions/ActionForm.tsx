@@ -120,5 +120,5 @@ export function ActionForm({
 const styles = StyleSheet.create({
   amount: { fontFamily: fonts.bold, fontSize: typography.heading.fontSize },
   currency: { marginRight: -spacing.sm },
-  fullBalance: { paddingRight: spacing.md - 2 },
+  fullBalance: { paddingRight: spacing.rowPadding },
 });

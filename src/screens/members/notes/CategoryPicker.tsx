@@ -46,7 +46,7 @@ export function CategoryPicker({ value, onChange }: CategoryPickerProps): ReactN
 const styles = StyleSheet.create({
   field: { gap: 6 },
   box: {
-    paddingHorizontal: spacing.md - 2,
+    paddingHorizontal: spacing.rowPadding,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radius.control,

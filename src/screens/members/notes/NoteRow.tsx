@@ -47,7 +47,7 @@ export function NoteRow({ note, clubId, onOpenOptions }: NoteRowProps): ReactNod
 }
 
 const styles = StyleSheet.create({
-  row: { padding: spacing.lg - 2, paddingTop: spacing.xs },
+  row: { padding: spacing.cardPadding, paddingTop: spacing.xs },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

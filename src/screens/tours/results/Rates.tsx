@@ -125,8 +125,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingHorizontal: spacing.lg - 2,
-    paddingVertical: spacing.md - 2,
+    paddingHorizontal: spacing.cardPadding,
+    paddingVertical: spacing.rowPadding,
   },
   line: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
 });

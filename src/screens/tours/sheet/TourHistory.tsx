@@ -100,7 +100,7 @@ export function TourHistory({ tour, onUndone }: TourHistoryProps): ReactNode {
 
 const styles = StyleSheet.create({
   history: { gap: spacing.md, paddingVertical: spacing.xs },
-  event: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.lg - 2 },
+  event: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.cardPadding },
   marker: { width: 9, height: 9, marginTop: 6, marginLeft: 2, borderRadius: radius.full },
   text: { flex: 1 },
   reverted: { textDecorationLine: 'line-through' },
