@@ -11,6 +11,7 @@ interface OptionRowProps {
   detail?: string;
   leading?: ReactNode;
   selected: boolean;
+  disabled?: boolean;
   onPress: () => void;
 }
 
@@ -36,6 +37,8 @@ function OptionRow({ selected, ...rowProps }: OptionRowProps): ReactNode {
 interface OptionListProps<Value> {
   options: { value: Value; title: string; detail?: string; leading?: ReactNode }[];
   value: Value | null;
+  /** Disables the options while a selection is being saved. */
+  loading?: boolean;
   onSelect: (value: Value) => void;
 }
 
@@ -43,14 +46,16 @@ interface OptionListProps<Value> {
 export function OptionList<Value extends string | null | undefined>({
   options,
   value: selectedValue,
+  loading = false,
   onSelect,
 }: OptionListProps<Value>): ReactNode {
   return (
-    <View role="radiogroup" style={styles.list}>
+    <View role="radiogroup" aria-busy={loading} style={[styles.list, loading && styles.loading]}>
       {options.map(({ value, ...rowProps }) => (
         <OptionRow
           key={value ?? ''}
           selected={value === selectedValue}
+          disabled={loading}
           onPress={() => onSelect(value)}
           {...rowProps}
         />
@@ -59,4 +64,4 @@ export function OptionList<Value extends string | null | undefined>({
   );
 }
 
-const styles = StyleSheet.create({ list: { gap: spacing.sm } });
+const styles = StyleSheet.create({ list: { gap: spacing.sm }, loading: { opacity: 0.45 } });

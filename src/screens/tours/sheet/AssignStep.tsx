@@ -11,7 +11,7 @@ import type { StepProps } from './steps';
 
 export function AssignStep({ tour, onBack, onDone }: StepProps): ReactNode {
   const query = useTourAssignees();
-  const { saveChange } = useTourChanges(tour);
+  const { saveChange, isPending } = useTourChanges(tour);
 
   const assignTour = async (assignedStaffId: string | null): Promise<void> => {
     if ((await saveChange({ assignedStaffId })) !== 'failed') onDone();
@@ -36,6 +36,7 @@ export function AssignStep({ tour, onBack, onDone }: StepProps): ReactNode {
               },
             ]}
             value={tour.assignedStaffId}
+            loading={isPending}
             onSelect={assignTour}
           />
         )}
