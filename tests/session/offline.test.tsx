@@ -6,6 +6,7 @@ import { BOOKINGS_ROUTE, createBooking, createItem, SCHEDULE_ROUTE } from '../sc
 import {
   advanceTime,
   flushUpdates,
+  launchApp,
   launchSignedIn,
   openTab,
   pressButton,
@@ -15,15 +16,32 @@ import { sendLiveUpdate, setNetwork } from '../support/device';
 import { fakeApi, NETWORK_FAILURE, NO_RESPONSE } from '../support/fakeApi';
 import { createUser } from '../support/fixtures';
 import {
+  createEvent,
   createTour,
   getBodies,
   launchTours,
+  NO_SHOW,
   openDetail,
   PATCH_ROUTE,
+  pressOption,
+  STAFF,
   TOURS_PATH,
 } from '../tours/support';
 
 const BANNER = 'Offline, showing data from 10:24';
+const TOUR_TOTALS = {
+  showRate: { numerator: 6, denominator: 7 },
+  joinRate: { numerator: 1, denominator: 6 },
+  walkInCount: 0,
+  cancelledCount: 0,
+  scheduledCount: 0,
+};
+const TOUR_RESULTS = {
+  startDate: '2026-12-14',
+  endDate: '2027-01-12',
+  totals: TOUR_TOTALS,
+  byStaff: [{ staffId: 'luis', staffName: 'Luis Ortega', ...TOUR_TOTALS }],
+};
 
 async function launchAtTab(name: string) {
   await launchSignedIn(createUser(['schedule.view', 'bookings.view']));
@@ -40,7 +58,7 @@ async function openFromProfile(...buttonNames: (string | RegExp)[]) {
   for (const name of buttonNames) await pressButton(name);
 }
 
-async function openFromTourDetail(buttonName: string) {
+async function openFromTourDetail(buttonName: string | RegExp) {
   await launchTours();
   await openDetail();
   await pressButton(buttonName);
@@ -51,6 +69,36 @@ async function openChangePassword() {
   await pressButton('Settings');
   await pressButton(/Change password/);
   typeInto('Current password', 'the old password');
+}
+
+async function searchProspects() {
+  await openFromTours('Find a prospect');
+  typeInto('Search prospects', 'pri');
+  await advanceTime(300);
+  await flushUpdates();
+}
+
+async function openTourResults() {
+  await launchTours([], { user: { ...STAFF, role: 'manager' } });
+  await pressButton('Tour results');
+}
+
+async function openAssignees() {
+  fakeApi.setReply(`GET ${TOURS_PATH}/assignees`, [{ id: 'luis', name: 'Luis Ortega' }]);
+  await openFromTourDetail(/^Assigned to/);
+}
+
+async function openUndoableTour() {
+  const history = [createEvent({ authorId: 'dana', newValues: { status: 'no_show' } })];
+  const undoableChange = { eventId: 'event', expiresAt: '2027-01-12T16:29:00Z' };
+  await launchTours([createTour({ ...NO_SHOW, history, undoableChange })]);
+  await openDetail();
+}
+
+async function openForgotPassword() {
+  await launchApp();
+  typeInto('Email', 'dana@example.com');
+  await pressButton('Forgot password?');
 }
 
 function getWriteRequests() {
@@ -73,6 +121,8 @@ test.each([
     'Priya Raman',
     () => openFromTours(/still open/),
   ],
+  [`GET ${TOURS_PATH}/search`, createPage([createTour()]), 'Priya Raman', searchProspects],
+  [`GET ${TOURS_PATH}/results`, TOUR_RESULTS, '6 of 7 booked', openTourResults],
   [
     'GET /members/jose/notes',
     createPage([createNote()]),
@@ -122,6 +172,25 @@ test.each([
   await setNetwork({ isConnected: true });
   await advanceTime(5000);
   expect(screen.getByLabelText(label)).toHaveDisplayValue('Typed while offline');
+  expect(getWriteRequests()).toEqual([]);
+});
+
+test.each([
+  ['an undo', openUndoableTour, () => pressButton('Undo')],
+  ['an assignment', openAssignees, () => pressOption('radio', 'Luis Ortega')],
+  [
+    "a note's deletion",
+    () => openFromProfile(/Note options/, 'Delete note'),
+    () => pressButton('Delete note'),
+  ],
+  ['a password reset', openForgotPassword, () => pressButton('Send link')],
+])('%s is blocked and never sent', async (_name, openScreen, submit) => {
+  await openScreen();
+  await setNetwork({ isConnected: false });
+  await submit();
+  expect(screen.getByText("You're offline")).toBeOnTheScreen();
+  await setNetwork({ isConnected: true });
+  await advanceTime(5000);
   expect(getWriteRequests()).toEqual([]);
 });
 
