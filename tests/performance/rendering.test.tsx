@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Children, Profiler } from 'react';
 
 import * as appTextModule from '../../src/components/AppText';
@@ -108,6 +108,16 @@ test('typing in search renders neither the header nor the results', async () => 
   await openMembersTab();
   expect(await getRenderedTexts(() => searchFor('jo'))).toContain('Members');
   expect(await getRenderedTexts(() => typeInto('Search members', 'jos'))).toEqual([]);
+});
+
+test('the unlock countdown renders only its number', async () => {
+  fakeApi.setReply(DOORS_ROUTE, [createDoor()]);
+  fakeApi.setReply('POST /doors/main/unlock', { status: 'confirmed', durationSec: 4 });
+  await launchSignedIn(createUser(['doors.unlock']));
+  fireEvent(await screen.findByRole('button', { name: /^Unlock Main entrance/ }), 'pressIn');
+  await advanceTime(1000);
+  await flushUpdates();
+  expect(await getRenderedTexts(() => advanceTime(1000))).toEqual(['2']);
 });
 
 describe('a minute of clock ticks renders only the countdown', () => {
